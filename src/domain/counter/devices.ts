@@ -1,0 +1,52 @@
+import { cached } from '../cache';
+import type { ById, Ledger, Repair, Warranty } from '../model';
+import { sortedBy } from '../ordering';
+import { recencyKey } from '../repair/lists';
+import { foldIdentifier } from '../text';
+
+export interface KnownDevice {
+  warranty: Warranty | undefined;
+  lastRepair: Repair | undefined;
+}
+
+function byIdentifier<T>(
+  identifiersOf: (record: T) => (string | null)[],
+): (records: ById<T>) => Map<string, T[]> {
+  return cached((records: ById<T>) => {
+    const index = new Map<string, T[]>();
+    records.forEach((record) => {
+      for (const identifier of identifiersOf(record)) {
+        const key = identifier && foldIdentifier(identifier);
+        if (!key) continue;
+        const sharing = index.get(key);
+        if (sharing) sharing.push(record);
+        else index.set(key, [record]);
+      }
+    });
+    return index;
+  });
+}
+
+const warrantiesByIdentifier = byIdentifier<Warranty>((each) => [
+  each.imei1,
+  each.imei2,
+  each.serialNumber,
+]);
+const repairsByIdentifier = byIdentifier<Repair>((each) => [each.serialOrImei]);
+
+/** The longest-running warranty with this serial or IMEI, and its latest job before `edited`. */
+export function recogniseDevice(
+  { warranties, repairs }: Pick<Ledger, 'warranties' | 'repairs'>,
+  typed: string,
+  edited?: Repair,
+): KnownDevice {
+  const key = foldIdentifier(typed);
+  const covers = warrantiesByIdentifier(warranties).get(key) ?? [];
+  const jobs = repairsByIdentifier(repairs).get(key) ?? [];
+  return {
+    warranty: sortedBy(covers, (each) => each.expiryDate, -1)[0],
+    lastRepair: sortedBy(jobs, recencyKey, -1).find(
+      (job) => !edited || recencyKey(job) < recencyKey(edited),
+    ),
+  };
+}
