@@ -47,7 +47,7 @@ export function deviceCountry({ region }: DeviceLocale): CountryCode {
   return isKnownCountry(region) ? region : COUNTRY_WITHOUT_REGION;
 }
 
-function currencyOf(country: CountryCode): Currency {
+export function currencyOf(country: CountryCode): Currency {
   const [code = 'USD'] = countries[country].currency;
   const { symbol, symbolNative, decimals } = currencies[code];
   return { code, symbol: symbolNative, signs: [code, symbol, symbolNative], decimals };

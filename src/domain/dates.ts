@@ -7,8 +7,7 @@ extend(utc);
 
 const ISO_DATE = 'YYYY-MM-DD';
 const DAY_MS = 86_400_000;
-
-export const EARLIEST_DATE: CalendarDate = '1900-01-01';
+export const MINUTE_MS = 60_000;
 
 // In UTC every day is 24 hours long and has a midnight.
 const inUtc = (date: CalendarDate): dayjs.Dayjs => dayjs(Date.parse(date)).utc();

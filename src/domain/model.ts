@@ -89,6 +89,10 @@ export interface Repair extends RepairJob {
   history: StageEvent[];
 }
 
+export function isRepair(record: Warranty | Repair): record is Repair {
+  return 'history' in record;
+}
+
 export interface Shop {
   shopName: string;
   shopPhone: string;

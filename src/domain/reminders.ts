@@ -1,4 +1,4 @@
-import { addDays, dateText, localDate, localMoment } from './dates';
+import { addDays, dateText, localDate, localMoment, MINUTE_MS } from './dates';
 import type { Change } from './ledger';
 import type { ById, Settings, Warranty } from './model';
 import { counted } from './text';
@@ -6,7 +6,8 @@ import { byExpiry } from './warranty/lists';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MOST_PENDING = 60;
-const MINUTE_MS = 60_000;
+
+export const BLOCKED_BY_SYSTEM = 'Notifications are off in system settings';
 
 const KINDS = ['soon', 'expiry'] as const;
 type Kind = (typeof KINDS)[number];

@@ -1,6 +1,7 @@
 import { chunks } from '@/domain/batches';
 import type { Change, Edits } from '@/domain/ledger';
 import {
+  isRepair,
   LARGEST_RECORD_BYTES,
   type ById,
   type Ledger,
@@ -84,8 +85,8 @@ export function pagesAfter(
 
 function cut({ warranties, repairJobs }: PageRecords, recordsEach: number): PageRecords[] {
   return chunks<Warranty | Repair>([...warranties, ...repairJobs], recordsEach).map((part) => ({
-    warranties: part.filter((record): record is Warranty => !('history' in record)),
-    repairJobs: part.filter((record) => 'history' in record),
+    warranties: part.filter((record): record is Warranty => !isRepair(record)),
+    repairJobs: part.filter(isRepair),
   }));
 }
 

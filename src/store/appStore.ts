@@ -14,7 +14,7 @@ export interface Actions extends RecordActions, BackupActions {
   /** Loads the records, at launch or as another try from the recovery screen. */
   open: () => Promise<void>;
   startOver: () => Promise<void>;
-  checkDate: () => void;
+  checkClock: () => void;
   /** Catches up with what may have changed in the background: date, locale and permission. */
   resume: () => Promise<void>;
   askForReminders: () => Promise<void>;
@@ -26,21 +26,25 @@ export interface AppStore {
 }
 
 export function createAppStore(needs: StoreNeeds): AppStore {
+  const readClock = (now = needs.now()): Pick<AppState, 'now' | 'today'> => ({
+    now,
+    today: localDate(now),
+  });
   const state = createStore<AppState>(() => ({
     ...EMPTY_LEDGER,
     phase: 'loading',
-    today: localDate(needs.now()),
+    ...readClock(),
     locale: needs.readLocale(),
     permission: null,
   }));
   const persistence = createPersistence(state, needs);
   const reminders = createReminderSync(state, persistence, needs);
-  const checkDate = (): void => state.setState({ today: localDate(needs.now()) });
+  const checkClock = (): void => state.setState(readClock());
 
   const actions: Actions = {
     ...createRecordActions(persistence, reminders, needs),
     ...createBackupActions(state, persistence, reminders, needs),
-    checkDate,
+    checkClock,
     askForReminders: reminders.askOnceAndSync,
 
     async open() {
@@ -54,7 +58,7 @@ export function createAppStore(needs: StoreNeeds): AppStore {
     },
 
     resume() {
-      checkDate();
+      checkClock();
       const locale = needs.readLocale();
       if (!shallow(locale, state.getState().locale)) state.setState({ locale });
       return reminders.sync();

@@ -9,6 +9,8 @@ import type { Trouble } from '@/storage/format';
 export interface AppState extends Ledger {
   /** Nothing is written unless this is `ready`. */
   phase: 'loading' | 'ready' | Trouble;
+  /** Renewed each minute while the app is open. */
+  now: Date;
   today: CalendarDate;
   locale: DeviceLocale;
   /** Null until the phone has answered. */

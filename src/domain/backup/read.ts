@@ -6,6 +6,7 @@ import { historiesByJob, withHistory } from './histories';
 import { quoted, readEvent, readJob, readSettings, readWarranty } from './records';
 
 const LARGEST_FILE_MB = 100;
+const SLICE_BYTES = 128 * 1024;
 
 export interface ChosenFile {
   /** Null when the system does not say. */
@@ -27,18 +28,23 @@ async function orRefuse<T>(step: () => T | Promise<T>, cause: string): Promise<T
   }
 }
 
-async function readDocument(file: ChosenFile): Promise<JsonObject> {
+// On a phone Expo's TextDecoder is written in JavaScript, so a large file is fed to it in slices.
+async function decode(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    parts.push(decoder.decode(bytes.subarray(start, start + SLICE_BYTES), { stream: true }));
+    await checkpoint(start / bytes.length);
+  }
+  return parts.join('') + decoder.decode();
+}
+
+async function readDocument(file: ChosenFile, checkpoint: Checkpoint): Promise<JsonObject> {
   checkSize(file.size);
-  const bytes = await orRefuse(
-    file.bytes,
-    "It couldn't be read. Save a copy on this phone and choose that.",
-  );
+  const bytes = await file.bytes();
   checkSize(bytes.length);
   if (bytes.length === 0) throw new BackupRefused('It is empty, so it is not JSON.');
-  const text = await orRefuse(
-    () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-    'It is not UTF-8 text.',
-  );
+  const text = await orRefuse(() => decode(bytes, checkpoint), 'It is not UTF-8 text.');
   const document = await orRefuse(
     (): unknown => JSON.parse(text),
     'It is not JSON, or part of it is missing.',
@@ -81,13 +87,13 @@ export async function readBackup(
   file: ChosenFile,
   checkpoint: Checkpoint = UNWATCHED,
 ): Promise<Backup> {
-  const document = await readDocument(file);
+  const document = await readDocument(file, share(checkpoint, 0, 0.15));
   const settings = readSettings(document.settings);
   const warranties = await readList(
     document,
     'warranties',
     readWarranty,
-    share(checkpoint, 0.1, 0.4),
+    share(checkpoint, 0.2, 0.4),
   );
   const jobs = await readList(document, 'repairJobs', readJob, share(checkpoint, 0.4, 0.7));
   const events = await readList(document, 'stageEvents', readEvent, share(checkpoint, 0.7, 0.95));

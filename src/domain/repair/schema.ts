@@ -24,6 +24,10 @@ export type TypedRepair<Cost> = Record<Exclude<keyof RepairDetails, 'estimatedCo
 };
 
 export const eventNoteField = textField(REPAIR_LIMITS.eventNote);
+export const standaloneNoteField = textField(
+  REPAIR_LIMITS.eventNote,
+  'Write a note, or tap one below.',
+);
 
 /**
  * The rules for a job, shared by the form and the import. Each brings its own reader for phone

@@ -1,5 +1,5 @@
-import { daysBetween, shortDateText } from '../dates';
-import type { CalendarDate, Repair, StageEvent } from '../model';
+import { dateText, daysBetween, shortDateText } from '../dates';
+import type { CalendarDate, Repair, Stage, StageEvent } from '../model';
 import { counted } from '../text';
 import { arrivalAt, isClosed, isNote, isStepBack } from './stages';
 
@@ -14,6 +14,16 @@ export const STOCK_NOTES = [
 
 export function jobCountText(count: number): string {
   return counted(count, 'repair job');
+}
+
+export function receivedText({ receivedAt }: Repair): string {
+  return `Received ${dateText(receivedAt)}`;
+}
+
+export function moveConsequence(ticketNo: string, from: Stage, to: Stage): string | null {
+  if (from === to) return null;
+  if (isClosed({ stage: to })) return `This closes ${ticketNo}. You can step back later.`;
+  return isClosed({ stage: from }) ? `This opens ${ticketNo} again.` : null;
 }
 
 export function timeInStageText(repair: Repair, today: CalendarDate): string {

@@ -4,8 +4,7 @@ import { order } from '../ordering';
 import { fold } from '../text';
 import { statusOf, type Outlook, type Status } from './status';
 
-export const SORTS = ['expiry', 'name', 'purchase'] as const;
-export type Sort = (typeof SORTS)[number];
+export type Sort = 'expiry' | 'name' | 'purchase';
 
 export const RECENTLY_EXPIRED_DAYS = 90;
 

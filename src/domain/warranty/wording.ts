@@ -1,7 +1,7 @@
 import { dateText } from '../dates';
 import type { CalendarDate, Category, Warranty } from '../model';
 import { counted, joined } from '../text';
-import { daysLeft, type Cover, type Status } from './status';
+import { daysLeft, wasCoveredOn, type Cover, type Status } from './status';
 
 export const STATUS_NAMES: Record<Status, string> = {
   active: 'Active',
@@ -28,6 +28,15 @@ export function remainingText(cover: Cover, today: CalendarDate): string {
 
 export function expiryLabel(status: Status): string {
   return status === 'expired' ? 'Ended' : 'Covered through';
+}
+
+export function endText(cover: Cover, status: Status): string {
+  if (cover.periodValue === 0) return `Bought ${dateText(cover.purchaseDate)}`;
+  return `${status === 'expired' ? 'Ended' : 'Ends'} ${dateText(cover.expiryDate)}`;
+}
+
+export function coverWhenReceivedText(cover: Cover, receivedAt: CalendarDate): string {
+  return `${wasCoveredOn(cover, receivedAt) ? 'Covered' : 'Not covered'} when received`;
 }
 
 export function periodText({ periodValue, periodUnit }: Warranty): string {

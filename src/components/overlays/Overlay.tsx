@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { paletteStyles } from '@/hooks/usePalette';
+
+interface OverlayProps {
+  title: string;
+  /** How far it has appeared, from 0 to 1. */
+  presence: SharedValue<number>;
+  /** Android's back button, Escape, and VoiceOver's scrub. */
+  onBack: () => void;
+  onPressOutside: () => void;
+  placement: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs share: a modal that holds the focus, a scrim, and room for the keyboard. */
+export function Overlay({
+  title,
+  presence,
+  onBack,
+  onPressOutside,
+  placement,
+  children,
+}: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onBack}
+    >
+      <GestureHandlerRootView>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.scrim, fade]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onPressOutside}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.area}
+        >
+          <View
+            style={[styles.area, { paddingTop: top + 12 }, placement]}
+            onAccessibilityEscape={onBack}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  area: { flex: 1, pointerEvents: 'box-none' },
+}));
