@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Row } from '@/components/common/Stack';
+import { Touchable } from '@/components/common/Touchable';
+import { numberText } from '@/domain/text';
+import { STATUSES, type Status } from '@/domain/warranty/status';
+import { STATUS_NAMES } from '@/domain/warranty/wording';
+import { paletteStyles, usePalette } from '@/hooks/usePalette';
+import { RADIUS } from '@/theme/metrics';
+
+interface StatusFiltersProps {
+  counts: Record<Status, number>;
+  value: Status | null;
+  onChange: (status: Status | null) => void;
+}
+
+export function StatusFilters({ counts, value, onChange }: StatusFiltersProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Row wrap gap={7} role="radiogroup" aria-label="Status" style={styles.tiles}>
+      {[null, ...STATUSES].map((status) => {
+        const name = status ? STATUS_NAMES[status] : 'All';
+        const count = numberText(
+          status ? counts[status] : counts.active + counts.soon + counts.expired,
+        );
+        const isChosen = status === value;
+        const color = isChosen ? palette.chosenTile.text : palette.onHeader;
+        return (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={`${name}, ${count}`}
+            onPress={() => onChange(status)}
+            style={[styles.tile, isChosen && styles.chosen]}
+          >
+            <Row gap={5}>
+              <AppText variant="barTitle" weight="heavy" color={color}>
+                {count}
+              </AppText>
+              {status && (
+                <View
+                  style={[
+                    styles.dot,
+                    { backgroundColor: isChosen ? color : palette.status[status].onHeader },
+                  ]}
+                />
+              )}
+            </Row>
+            <AppText variant="caption" weight="semibold" color={color}>
+              {name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  tiles: { paddingBottom: 14 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 44,
+    padding: 9,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.headerTile,
+  },
+  chosen: { backgroundColor: palette.chosenTile.fill },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.round },
+}));
