@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './dev/tools/chromium';
+
+const port = Number(process.env.TEST_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `sirv dev/dist --host 127.0.0.1 --port ${port} --etag --quiet`,
+    port,
+    cwd: __dirname,
+  },
+});
