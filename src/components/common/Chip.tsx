@@ -46,7 +46,7 @@ export function ChipRow(props: ViewProps): ReactNode {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4 },
   // The chip is drawn 36 points high inside a target of 44.
   target: { maxWidth: '100%', paddingVertical: 4, borderRadius: RADIUS.sheet },
   chip: {
@@ -57,6 +57,6 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: palette.card,
   },
-  inset: { backgroundColor: palette.inset },
+  inset: { paddingHorizontal: 10, backgroundColor: palette.inset },
   highlighted: { borderColor: palette.accent, backgroundColor: palette.accentFill },
 }));

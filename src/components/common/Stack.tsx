@@ -20,7 +20,7 @@ interface ColumnProps extends StackProps {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between' },
+  spread: { justifyContent: 'space-between', rowGap: 2 },
   fill: { flex: 1 },
   share: { flexGrow: 1, flexShrink: 1 },
 });
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 export function Row({ gap = 8, wrap, spread, style, ...props }: RowProps): ReactNode {
   return (
     <View
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, { gap }, style]}
+      style={[styles.row, wrap && styles.wrap, { gap }, spread && styles.spread, style]}
       {...props}
     />
   );

@@ -42,8 +42,7 @@ export function RecordHeader({ title, exit = 'Back', children }: RecordHeaderPro
           <AppText
             role="heading"
             variant="barTitle"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
             {title}

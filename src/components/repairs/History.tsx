@@ -39,7 +39,7 @@ function HistoryEntry({ event, isOldest }: { event: StageEvent; isOldest: boolea
         {!isOldest && <View style={styles.thread} />}
       </View>
       <Column fill style={[styles.words, !isOldest && styles.spaced]}>
-        <Row wrap spread gap={2}>
+        <Row wrap spread gap={10}>
           <AppText variant="compact" weight="bold">
             {eventTitle(event)}
           </AppText>

@@ -49,7 +49,7 @@ export const RepairCard = memo(function RepairCard({
       onPress={() => navigation.navigate('RepairDetail', { id })}
     >
       <Column gap={1}>
-        <Row wrap spread gap={4}>
+        <Row wrap spread gap={10}>
           <AppText variant="secondary" weight="bold" tone={isClosed(repair) ? 'muted' : 'accent'}>
             <Highlighted label="Ticket" text={ticketNo} matches={matches} />
           </AppText>
@@ -74,7 +74,7 @@ export const RepairCard = memo(function RepairCard({
           </AppText>
         </Row>
       )}
-      <Row wrap spread gap={4}>
+      <Row wrap spread gap={10}>
         <AppText variant="secondary" tone="muted">
           {received}
         </AppText>

@@ -105,5 +105,5 @@ const useStyles = paletteStyles((palette) => ({
   step: { flex: 1, alignItems: 'center' },
   halo: { marginBottom: 2, padding: HALO, borderRadius: RADIUS.round },
   lit: { backgroundColor: palette.accentFill },
-  reached: { textAlign: 'center' },
+  reached: { paddingHorizontal: 5, textAlign: 'center' },
 }));

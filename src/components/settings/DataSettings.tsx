@@ -7,7 +7,6 @@ import { ExportStatus } from '@/components/data/ExportStatus';
 import { ImportDialog } from '@/components/data/ImportDialog';
 import { DeleteDialog } from '@/components/overlays/DeleteDialog';
 import { countsText } from '@/domain/backup/wording';
-import { ticketFor } from '@/domain/repair/tickets';
 import { useActions, useAppState } from '@/hooks/useApp';
 import { useExport } from '@/hooks/useExport';
 import { useImport } from '@/hooks/useImport';
@@ -19,11 +18,10 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
   const records = useAppState(({ warranties, repairs }) =>
     countsText({ warranties: warranties.size, repairs: repairs.size }),
   );
-  const nextTicket = useAppState((state) => ticketFor(state.settings.nextTicketSeq));
   return (
     <DeleteDialog
       title="Delete all data?"
-      message={`This removes ${records && `${records}, along with `}your reminders and settings. It can't be undone.\n\nThe ticket counter is kept, because numbers are never reused. The next job will be ${nextTicket}.`}
+      message={`This removes ${records && `${records}, along with `}your reminders and settings. It can't be undone.\n\nThe ticket counter is kept, because numbers are never reused.`}
       confirmLabel="Delete all"
       needsWord
       onDelete={async () => {

@@ -57,7 +57,7 @@ export const WarrantyCard = memo(function WarrantyCard({
         <IconDisc icon={CATEGORY_ICONS[category]} size={44} />
         <Column fill>
           <Row wrap gap={6}>
-            <Cell needs={130}>
+            <Cell needs={124}>
               <AppText variant="cardTitle" numberOfLines={matches.length > 0 ? undefined : 2}>
                 <Highlighted label="Product" text={productName} matches={matches} />
               </AppText>
@@ -76,7 +76,7 @@ export const WarrantyCard = memo(function WarrantyCard({
           <MatchLines matches={otherMatches} />
         </Column>
       </Row>
-      <Row wrap spread gap={4}>
+      <Row wrap spread gap={10}>
         <AppText variant="secondary" tone="muted">
           {ends}
         </AppText>

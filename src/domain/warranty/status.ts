@@ -1,8 +1,7 @@
 import { addDays, addMonths, daysBetween } from '../dates';
 import type { CalendarDate, PeriodUnit, Warranty } from '../model';
 
-export const STATUSES = ['active', 'soon', 'expired'] as const;
-export type Status = (typeof STATUSES)[number];
+export type Status = 'active' | 'soon' | 'expired';
 
 export type Cover = Pick<Warranty, 'purchaseDate' | 'periodValue' | 'expiryDate'>;
 
