@@ -15,8 +15,7 @@ export interface RecordActions {
   saveWarranty: (id: string, details: WarrantyDetails) => Promise<void>;
   deleteWarranty: (id: string) => Promise<void>;
   saveRepair: (id: string, details: RepairDetails) => Promise<void>;
-  /** False when the job had already left the stage. */
-  moveStage: (id: string, move: StageMove) => Promise<boolean>;
+  moveStage: (id: string, move: StageMove) => Promise<void>;
   deleteRepair: (id: string) => Promise<void>;
   changeSettings: (settings: Partial<Settings>) => Promise<void>;
   deleteEverything: () => Promise<void>;
@@ -49,7 +48,7 @@ export function createRecordActions(
     },
 
     async moveStage(id, move) {
-      return (await commit((ledger, stamp) => moveRepair(ledger, id, move, stamp))) !== null;
+      await commit((ledger, stamp) => moveRepair(ledger, id, move, stamp));
     },
 
     async deleteRepair(id) {

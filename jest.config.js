@@ -1,0 +1,31 @@
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+      testMatch: ['<rootDir>/test/{domain,store,release}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/setup.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
