@@ -3,205 +3,202 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { addDays, addMonths } from '@/domain/dates';
+import type { RepairJob, Settings, StageEvent, Warranty } from '@/domain/model';
+import type { Section } from '@/navigation/routes';
 
+import { getPurchaseDate, REQUIRED_REPAIR_FIELDS } from './testData';
+
+type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
+/** Form values, keyed by field label. */
 type Fields = Record<string, string>;
 
-/** The date that the browser's clock starts on in every test. */
-export const TODAY = '2027-01-07';
+export interface BackupFile {
+  schemaVersion: number;
+  exportedAt: string;
+  settings: Settings;
+  warranties: Warranty[];
+  repairJobs: RepairJob[];
+  stageEvents: StageEvent[];
+}
 
-export const DANA = {
-  'Customer name': 'Dana Example',
-  'Customer phone': '415 555 0132',
-  'Item description': 'Desk lamp',
-};
+/** From this viewport width the drawer is permanent. */
+const WIDE_LAYOUT_WIDTH = 900;
 
-export const purchaseEndingIn = (days: number) => addMonths(addDays(TODAY, days), -12);
-
-/** Uses the app as a person does, by roles and labels. */
+/** The page object for the whole app. It locates controls by role and label. */
 export class AppDriver {
   readonly dialog: Locator;
   readonly warrantyCards: Locator;
   readonly repairCards: Locator;
+  readonly historyEntries: Locator;
+  readonly searchBox: Locator;
 
   constructor(readonly page: Page) {
     this.dialog = page.getByRole('dialog');
-    this.warrantyCards = this.testId('warranty-card');
-    this.repairCards = this.testId('repair-card');
+    this.warrantyCards = this.getByTestId('warranty-card');
+    this.repairCards = this.getByTestId('repair-card');
+    this.historyEntries = this.getByTestId('history-entry');
+    this.searchBox = this.getField('Search warranties and repairs');
   }
 
-  role(role: Parameters<Page['getByRole']>[0], name: Name) {
-    // A closed drawer is off the screen, but not hidden in Playwright's sense.
+  getByRole(role: Role, name?: Name) {
+    // A closed drawer is inert and off screen, but Playwright still counts it as visible.
     return this.page
       .getByRole(role, { name, exact: true })
       .and(this.page.locator(':not([inert] *)'));
   }
 
-  button(name: Name) {
-    return this.role('button', name);
+  getButton(name: Name) {
+    return this.getByRole('button', name);
   }
 
-  text(text: Name) {
+  getByText(text: Name) {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  testId(id: string) {
-    return this.page.getByTestId(id).filter({ visible: true });
+  getByTestId(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
   }
 
-  field(label: string) {
+  getField(label: string) {
     return this.page
       .getByLabel(label, { exact: true })
       .and(this.page.locator('input, textarea, select'))
       .filter({ visible: true });
   }
 
-  async open(address = '') {
-    await this.page.goto(`/${address}`);
-    await this.role('heading', 'Warranties').waitFor();
+  async openApp(queryString = '') {
+    await this.page.goto(`/${queryString}`);
+    await this.getByRole('heading', 'Warranties').waitFor();
   }
 
-  async tap(name: Name) {
-    await this.button(name).click();
+  async restartApp() {
+    await this.page.reload();
+    await this.getByRole('heading', 'Warranties').waitFor();
   }
 
-  /** Presses a button that closes the open dialog or sheet. */
-  async answer(name: Name) {
-    await this.dialog.getByRole('button', { name, exact: true }).click();
+  async tapButton(name: Name) {
+    await this.getButton(name).click();
+  }
+
+  /** Taps `buttonName` in the open dialog or sheet and waits for it to unmount. */
+  async closeDialog(buttonName: Name) {
+    await this.dialog.getByRole('button', { name: buttonName, exact: true }).click();
     await expect(this.dialog).toHaveCount(0);
   }
 
-  async choose(opener: Name, option: Name, query?: string) {
-    await this.tap(opener);
-    if (query) await this.field('Find').fill(query);
-    await this.dialog.getByRole('radio', { name: option }).first().click();
+  async selectOption(buttonName: Name, optionName: Name, query?: string) {
+    await this.tapButton(buttonName);
+    if (query) await this.getField('Find').fill(query);
+    await this.dialog.getByRole('radio', { name: optionName }).first().click();
     await expect(this.dialog).toHaveCount(0);
   }
 
-  async goTo(section: string) {
-    if (this.page.viewportSize()!.width < 900) {
-      await this.button(/^(Back|Open menu)$/).waitFor();
-      while (await this.button('Back').isVisible()) await this.tap('Back');
-      await this.tap('Open menu');
+  async openSection(section: Section) {
+    if (this.page.viewportSize()!.width < WIDE_LAYOUT_WIDTH) {
+      await this.getButton(/^(Back|Open menu)$/).waitFor();
+      while (await this.getButton('Back').isVisible()) await this.tapButton('Back');
+      await this.tapButton('Open menu');
     }
     await this.page.getByTestId(`drawer-${section.toLowerCase()}`).click();
     await this.page.getByRole('heading', { name: section, level: 1 }).waitFor();
   }
 
-  async fill(fields: Fields) {
+  async fillForm(fields: Fields) {
     for (const [label, value] of Object.entries(fields)) {
-      if (label === 'Category') await this.field(label).selectOption({ label: value });
-      else if (label === 'Counted in') await this.role('radio', value).click();
-      else await this.field(label).fill(value);
+      if (label === 'Category') await this.getField(label).selectOption({ label: value });
+      else if (label === 'Counted in') await this.getByRole('radio', value).click();
+      else await this.getField(label).fill(value);
     }
   }
 
-  async save() {
-    await this.tap('Save');
-    await expect(this.button('Save')).toHaveCount(0);
+  async saveForm() {
+    await this.tapButton('Save');
+    await expect(this.getButton('Save')).toHaveCount(0);
   }
 
-  async addWarranty(name: string, endsIn: number, fields: Fields = {}) {
-    await this.tap('Add warranty');
-    await this.fill({ 'Product name': name, 'Purchase date': purchaseEndingIn(endsIn), ...fields });
-    await this.save();
+  /** Starts on the warranty list and ends on the new warranty's detail. */
+  async addWarranty(productName: string, daysLeft: number, fields: Fields = {}) {
+    await this.tapButton('Add warranty');
+    await this.fillForm({
+      'Product name': productName,
+      'Purchase date': getPurchaseDate(daysLeft),
+      ...fields,
+    });
+    await this.saveForm();
   }
 
+  /** Starts on the repair list and ends on the new job's detail. */
   async addRepair(fields: Fields = {}) {
-    await this.tap('Add repair');
-    await this.fill({ ...DANA, ...fields });
-    await this.save();
+    await this.tapButton('Add repair');
+    await this.fillForm({ ...REQUIRED_REPAIR_FIELDS, ...fields });
+    await this.saveForm();
   }
 
-  async openWarranty(name: string) {
-    await this.warrantyCards.filter({ hasText: name }).click();
+  async openWarranty(productName: string) {
+    await this.warrantyCards.filter({ hasText: productName }).click();
   }
 
   async openRepair(ticketNo: string) {
-    await this.goTo('Repairs');
+    await this.openSection('Repairs');
     await this.repairCards.filter({ hasText: ticketNo }).click();
   }
 
-  async move(button: 'Advance stage' | 'Step back', note = '') {
-    await this.tap(button);
-    await this.field('Note').fill(note);
-    await this.answer(/^Move to/);
+  /** Deletes the record whose detail is open. */
+  async deleteRecord() {
+    await this.tapButton('Delete');
+    await this.closeDialog('Delete');
   }
 
-  async search(query: string) {
-    await this.field('Search warranties and repairs').fill(query);
+  async deleteAllData() {
+    await this.tapButton('Delete all data');
+    await this.getField('Type DELETE to confirm').fill('DELETE');
+    await this.closeDialog('Delete all');
   }
 
-  async importFile(content: string | Buffer | object, opener = 'Import data') {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.tap(opener);
+  async moveStage(buttonName: 'Advance stage' | 'Step back', note = '') {
+    await this.tapButton(buttonName);
+    await this.getField('Note').fill(note);
+    await this.closeDialog(/^Move to/);
+  }
+
+  /** An object `content` is serialized as JSON. A string or buffer is uploaded unchanged. */
+  async importFile(content: string | Buffer | object, buttonName = 'Import data') {
+    const fileChooserPromise = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    const fileChooser = await fileChooserPromise;
     const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
     const buffer = Buffer.from(isRaw ? content : JSON.stringify(content));
-    await (
-      await chooser
-    ).setFiles({ name: 'backup', mimeType: 'application/octet-stream', buffer });
+    await fileChooser.setFiles({ name: 'backup', mimeType: 'application/octet-stream', buffer });
   }
 
-  async restore(content: object | string) {
-    await this.open('?data=empty');
+  /** Opens a fresh install and imports `content` into it. */
+  async restoreBackup(content: object | string) {
+    await this.openApp('?data=empty');
     await this.importFile(content, 'Restore a backup');
-    await this.answer('Done');
+    await this.closeDialog('Done');
   }
 
-  async exportFile(opener = 'Export data') {
-    const downloading = this.page.waitForEvent('download');
-    await this.tap(opener);
-    const download = await downloading;
+  async exportFile(buttonName = 'Export data') {
+    const downloadPromise = this.page.waitForEvent('download');
+    await this.tapButton(buttonName);
+    const download = await downloadPromise;
     return {
       name: download.suggestedFilename(),
       text: await readFile(await download.path(), 'utf8'),
     };
   }
 
-  pendingReminders() {
+  async exportBackup(buttonName?: string): Promise<BackupFile> {
+    const { text } = await this.exportFile(buttonName);
+    return JSON.parse(text);
+  }
+
+  getPendingReminders() {
     return this.page.evaluate(() => window.pendingReminders());
   }
 
-  clipboard() {
+  readClipboard() {
     return this.page.evaluate(() => navigator.clipboard.readText());
-  }
-
-  /** Makes the browser's storage refuse writes, as a full disk does. */
-  async setDiskFull(isFull: boolean) {
-    await this.page.evaluate((full) => {
-      const store = IDBObjectStore.prototype as IDBObjectStore & {
-        realPut?: IDBObjectStore['put'];
-      };
-      store.realPut ??= store.put;
-      store.put = full
-        ? () => {
-            throw new DOMException('Full', 'QuotaExceededError');
-          }
-        : store.realPut;
-    }, isFull);
-  }
-
-  /** Changes the sample set's stored root behind the app's back, and restarts. */
-  async restartWithRoot(fields: object) {
-    await expect.poll(() => this.pendingReminders()).not.toEqual([]);
-    await this.page.evaluate(
-      (changed) =>
-        new Promise((done) => {
-          const opening = indexedDB.open('covermend-sample');
-          opening.onsuccess = () => {
-            const values = opening.result.transaction('values', 'readwrite').objectStore('values');
-            const reading = values.get('covermend');
-            reading.onsuccess = () =>
-              values.put(
-                JSON.stringify({ ...JSON.parse(reading.result), ...changed }),
-                'covermend',
-              );
-            values.transaction.oncomplete = () => done(null);
-          };
-        }),
-      fields,
-    );
-    await this.page.goto('/');
   }
 }

@@ -1,28 +1,31 @@
 import { test as base, expect } from '@playwright/test';
 
-import { AppDriver, TODAY } from './AppDriver';
+import { AppDriver } from './AppDriver';
+import { TODAY } from './testData';
 
-/** Every test also fails on a console error or warning, and on a request that leaves the app's origin. */
+// react-native-paper requests the native animation driver, which a browser does not have.
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+/** Every test also fails on an uncaught error, a console error or warning, or a cross-origin request. */
 export const test = base.extend<{ app: AppDriver }>({
-  app: async ({ page, context, baseURL }, run) => {
-    const complaints: string[] = [];
+  app: async ({ page, context, baseURL }, runTest) => {
+    const errors: string[] = [];
     context.on('request', (request) => {
       const { origin, protocol } = new URL(request.url());
       if (origin !== baseURL && protocol !== 'data:')
-        complaints.push(`Request to ${request.url()}`);
+        errors.push(`Cross-origin request to ${request.url()}`);
     });
-    context.on('weberror', (error) => complaints.push(String(error.error().stack)));
+    context.on('weberror', (error) => errors.push(String(error.error().stack)));
     context.on('console', (message) => {
-      // react-native-paper asks for the native animation driver, which a browser lacks.
-      const isPapers = message.text().startsWith('Animated: `useNativeDriver` is not supported');
-      if (['error', 'warning'].includes(message.type()) && !isPapers)
-        complaints.push(message.text());
+      const isErrorOrWarning = ['error', 'warning'].includes(message.type());
+      if (isErrorOrWarning && !message.text().startsWith(NATIVE_DRIVER_WARNING))
+        errors.push(message.text());
     });
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await page.clock.install({ time: `${TODAY}T15:00:00Z` });
 
-    await run(new AppDriver(page));
-    expect(complaints).toEqual([]);
+    await runTest(new AppDriver(page));
+    expect(errors).toEqual([]);
   },
 });
 
