@@ -6,18 +6,29 @@ import type { Permission, ReminderScheduler } from '../reminders';
 
 const CHANNEL_ID = 'warranty-reminders';
 
-/** Android 13 shows no permission prompt until a channel exists. Without ours, it uses a default one. */
-async function createChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/**
+ * Android 13 shows no permission prompt until a channel exists. Returns the channel with the user's
+ * settings, or null on iOS and on failure, where expo-notifications uses its fallback channel.
+ */
+async function createChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Warranty reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
-  }).catch(() => undefined);
+  }).catch(() => null);
 }
 
-async function permissionFrom(ask: () => Promise<{ granted: boolean }>): Promise<Permission> {
-  await createChannel();
-  return (await ask()).granted ? 'granted' : 'denied';
+async function resolvePermission(
+  getResponse: () => Promise<Notifications.PermissionResponse>,
+): Promise<Permission> {
+  const channel = await createChannel();
+  // On Android 13, `granted` covers only the runtime permission. `status` also covers the app setting.
+  const { status } = await getResponse();
+  // Android users can also disable this one channel, which leaves the permission granted.
+  const isChannelDisabled = channel?.importance === Notifications.AndroidImportance.NONE;
+  return status === Notifications.PermissionStatus.GRANTED && !isChannelDisabled
+    ? 'granted'
+    : 'denied';
 }
 
 export function createDeviceScheduler(): ReminderScheduler {
@@ -33,8 +44,8 @@ export function createDeviceScheduler(): ReminderScheduler {
   });
 
   return {
-    requestPermission: () => permissionFrom(Notifications.requestPermissionsAsync),
-    readPermission: () => permissionFrom(Notifications.getPermissionsAsync),
+    requestPermission: () => resolvePermission(Notifications.requestPermissionsAsync),
+    readPermission: () => resolvePermission(Notifications.getPermissionsAsync),
 
     schedule: (warrantyId, date, title, body, identifier) =>
       Notifications.scheduleNotificationAsync({
