@@ -27,5 +27,6 @@ module.exports = {
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
+    { ...sharedConfig, displayName: 'bundles', testMatch: ['<rootDir>/test/bundles/*.test.ts'] },
   ],
 };
