@@ -2,13 +2,11 @@ import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-
 import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
-  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useServices } from '@/hooks/useApp';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePalette } from '@/hooks/usePalette';
 import { navigationThemeOf } from '@/theme/libraryThemes';
@@ -17,6 +15,7 @@ import { TOUCH_TARGET } from '@/theme/metrics';
 import { DrawerMenu } from './DrawerMenu';
 import { isSection, SECTIONS, showSection, type Routes } from './routes';
 import { ScreenStack } from './ScreenStack';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Drawer = createDrawerNavigator();
 const DRAWER_WIDTH = 300;
@@ -26,17 +25,12 @@ const BROWSER_TITLE = { enabled: false };
 export function AppNavigation(): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
-  const { scheduler } = useServices();
   const palette = usePalette();
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   const isWide = useIsWide();
   const width = Math.min(DRAWER_WIDTH, useWindowDimensions().width - TOUCH_TARGET);
 
-  useEffect(() => {
-    if (!isReady) return;
-    // It opens on top, so a form that is being filled in is still there afterwards.
-    return scheduler.onTap((id) => container.dispatch(StackActions.push('WarrantyDetail', { id })));
-  }, [isReady, scheduler, container]);
+  useReminderNavigation(container, isReady);
 
   const renderMenu = ({ state, navigation }: DrawerContentComponentProps): ReactNode => (
     <DrawerMenu

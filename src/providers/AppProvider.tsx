@@ -15,6 +15,8 @@ interface AppParts extends AppStore {
   services: Services;
   /** Kept above the screens, so that a message outlives the form that sent it. */
   snackbar: StoreApi<{ snack: Snack | null }>;
+  /** `openCount` is the number of mounted dialogs and sheets. */
+  overlays: StoreApi<{ openCount: number }>;
 }
 
 const AppContext = createContext<AppParts | null>(null);
@@ -30,6 +32,7 @@ export function AppProvider({
     ...createAppStore({ ...services, now: () => new Date(), newId: randomUUID }),
     services,
     snackbar: createStore<{ snack: Snack | null }>(() => ({ snack: null })),
+    overlays: createStore(() => ({ openCount: 0 })),
   }));
   return <AppContext value={parts}>{children}</AppContext>;
 }

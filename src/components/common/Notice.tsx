@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SAVE_FAILED, type Task } from '@/hooks/useTask';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 
@@ -19,7 +19,7 @@ interface NoticeProps {
 
 export function Notice({ kind, text, action }: NoticeProps): ReactNode {
   const tint = usePalette().status[kind === 'error' ? 'expired' : 'soon'];
-  useSpoken(text);
+  useAnnouncement(text);
   return (
     <Row wrap gap={0} style={[styles.notice, { backgroundColor: tint.fill }]}>
       <Cell needs={150}>

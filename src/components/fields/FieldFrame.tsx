@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { paletteStyles, usePalette } from '@/hooks/usePalette';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CONTROL_HEIGHT, RADIUS } from '@/theme/metrics';
 
 interface FieldFrameProps {
@@ -19,7 +19,7 @@ interface FieldFrameProps {
 }
 
 export function FieldError({ text }: { text: string }): ReactNode {
-  useSpoken(text);
+  useAnnouncement(text);
   return (
     <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
       {text}

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button, ButtonRow } from '@/components/common/Button';
@@ -91,9 +92,11 @@ export function PickerSheet<Value extends string>({
         />
       )}
       {found.total !== null && (query !== '' || found.total > MOST_MATCHES) && (
-        <AppText variant="caption" tone="muted" aria-live="polite">
-          {matchesText(found.total)}
-        </AppText>
+        <View aria-live="polite" collapsable={false}>
+          <AppText variant="caption" tone="muted">
+            {matchesText(found.total)}
+          </AppText>
+        </View>
       )}
       {PICKER_IS_WHEEL ? (
         <NativePicker

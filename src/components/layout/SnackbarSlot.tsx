@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
-import { useSpoken } from '@/hooks/useSpoken';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppParts, type Snack } from '@/providers/AppProvider';
 import { RADIUS } from '@/theme/metrics';
 
@@ -13,7 +13,8 @@ import { Page } from './Page';
 function Message({ text, until, onDismiss }: Snack & { onDismiss: () => void }): ReactNode {
   // It follows the person from screen to screen without starting its time again.
   const [remainingMs] = useState(() => until - Date.now());
-  useSpoken(text);
+  // On Android, Paper's Snackbar is already a live region.
+  useAnnouncement(text, { isEnabled: Platform.OS === 'ios' });
   return (
     <Page>
       <Snackbar

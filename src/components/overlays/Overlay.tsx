@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   StyleSheet,
@@ -12,6 +13,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { paletteStyles } from '@/hooks/usePalette';
+import { useAppParts } from '@/providers/AppProvider';
 
 interface OverlayProps {
   title: string;
@@ -36,6 +38,17 @@ export function Overlay({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
+  const { overlays } = useAppParts();
+
+  useEffect(() => {
+    overlays.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+    return () => overlays.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+  }, [overlays]);
+
+  // KeyboardAvoidingView adds no padding for a keyboard that was already open when it mounted.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button, ButtonRow } from '@/components/common/Button';
@@ -6,58 +6,81 @@ import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { slipHtml } from '@/domain/counter/slip';
 import type { Repair } from '@/domain/model';
+import { useAlone } from '@/hooks/useAlone';
 import { useAppState, useConventions, useServices } from '@/hooks/useApp';
 import { useSheet } from '@/hooks/useSheet';
-import { useTask } from '@/hooks/useTask';
 
 import { JobLine } from './JobLine';
 
-export function SlipSheet({
-  repair,
-  onClosed,
-}: {
+type SlipAction = 'print' | 'share';
+
+const ERROR_MESSAGES: Record<SlipAction, string> = {
+  print: "Couldn't print. Try again, or share the PDF.",
+  share: "Couldn't make the PDF. Try again",
+};
+
+interface SlipSheetProps {
   repair: Repair;
   onClosed: () => void;
-}): ReactNode {
+}
+
+/**
+ * On iOS, unmounting a modal while it presents a system sheet leaves an invisible view controller
+ * that blocks all touches. So this sheet cannot close during an action, and it stays open after
+ * `sharePdf`, which can resolve while the share sheet is still presented.
+ */
+export function SlipSheet({ repair, onClosed }: SlipSheetProps): ReactNode {
   const { printer } = useServices();
   const settings = useAppState((state) => state.settings);
-  const conventions = useConventions();
+  const html = slipHtml(repair, settings, useConventions());
   const sheet = useSheet(onClosed);
-  const printing = useTask();
-  const sharing = useTask();
+  const runExclusively = useAlone();
+  const [pendingAction, setPendingAction] = useState<SlipAction | null>(null);
+  const [failedAction, setFailedAction] = useState<SlipAction | null>(null);
 
-  const html = (): string => slipHtml(repair, settings, conventions);
-  const print = (): void => printing.run(() => printer.print(html()).then(sheet.close));
-  const share = (): void =>
-    sharing.run(() => printer.sharePdf(`${repair.ticketNo}.pdf`, html()).then(sheet.close));
+  async function runAction(action: SlipAction): Promise<void> {
+    if (sheet.isClosing) return;
+    setPendingAction(action);
+    setFailedAction(null);
+    try {
+      if (action === 'share') {
+        await printer.sharePdf(`${repair.ticketNo}.pdf`, html);
+      } else {
+        await printer.print(html);
+        sheet.close();
+      }
+    } catch {
+      setFailedAction(action);
+    }
+    setPendingAction(null);
+  }
+
+  function closeIfIdle(): void {
+    if (pendingAction === null) sheet.close();
+  }
 
   return (
     <Sheet
-      control={sheet}
+      control={{ ...sheet, close: closeIfIdle }}
       title={`Slip for ${repair.ticketNo}`}
       footer={
         <>
-          {printing.status === 'failed' && (
-            <Notice kind="error" text="Couldn't print. Try again, or share the PDF." />
-          )}
-          {sharing.status === 'failed' && (
-            <Notice kind="error" text="Couldn't make the PDF. Try again" />
-          )}
+          {failedAction && <Notice kind="error" text={ERROR_MESSAGES[failedAction]} />}
+          <Button
+            label="Share PDF"
+            icon="share-outline"
+            look="tinted"
+            busy={pendingAction === 'share'}
+            onPress={() => runExclusively(() => runAction('share'))}
+          />
           <ButtonRow>
-            <Button
-              label="Share PDF"
-              icon="share-outline"
-              look="outline"
-              grow={1}
-              busy={sharing.status === 'busy'}
-              onPress={share}
-            />
+            <Button label="Close" look="outline" grow={1} onPress={closeIfIdle} />
             <Button
               label="Print"
               icon="print-outline"
               grow={3}
-              busy={printing.status === 'busy'}
-              onPress={print}
+              busy={pendingAction === 'print'}
+              onPress={() => runExclusively(() => runAction('print'))}
             />
           </ButtonRow>
         </>
