@@ -1,4 +1,4 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { DrawerActions, StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppParts } from '@/providers/AppProvider';
@@ -22,6 +22,7 @@ export function useReminderNavigation(
 
     function openPendingWarranty(): void {
       if (pendingWarrantyId === null || overlays.getState().openCount > 0) return;
+      navigationRef.dispatch(DrawerActions.closeDrawer());
       navigationRef.dispatch(StackActions.push('WarrantyDetail', { id: pendingWarrantyId }));
       pendingWarrantyId = null;
     }
