@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',
+    // Skipping animations shortens the run. Specs whose result can depend on them turn them on.
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },
   webServer: {

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 // Where the dev entry's storage stand-in keeps the sample data set.
 const SAMPLE_STORE = { databaseName: 'covermend-sample', storeName: 'values' };
 const ROOT_KEY = 'covermend';
+// Without an icon link, Chromium requests /favicon.ico and logs the 404.
+const BLANK_HTML = '<link rel="icon" href="/favicon.png">';
 
 /** While `isFull` is true, every IndexedDB write throws a `QuotaExceededError`. */
 export async function setDiskFull(page: Page, isFull: boolean) {
@@ -54,11 +56,21 @@ function writeStorage(page: Page, key: string, value: string) {
   );
 }
 
-/** Merges `rootFields` into the sample data set's stored root and restarts the app. */
+/**
+ * Merges `rootFields` into the sample data set's stored root and restarts the app.
+ * Returns the stored values as they were before the app started.
+ */
 export async function restartWithRoot(page: Page, rootFields: object) {
-  // Any same-origin page without the app will do: a running app could overwrite the root.
-  await page.goto('/favicon.png');
+  // A running app could overwrite the root, so the edit runs on a blank page of the same origin.
+  await page.route(
+    '**/blank',
+    (route) => route.fulfill({ contentType: 'text/html', body: BLANK_HTML }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
   const root = JSON.parse((await readStorage(page))[ROOT_KEY]!);
   await writeStorage(page, ROOT_KEY, JSON.stringify({ ...root, ...rootFields }));
+  const storageBeforeLaunch = await readStorage(page);
   await page.goto('/');
+  return storageBeforeLaunch;
 }

@@ -18,3 +18,6 @@ export const REQUIRED_REPAIR_FIELDS = {
 export function getPurchaseDate(daysLeft: number) {
   return addMonths(addDays(TODAY, daysLeft), -12);
 }
+
+/** Has markup, URL delimiters, quotes, an emoji and right-to-left script, within the name limit. */
+export const SPECIAL_CHARACTER_TEXT = `<script>alert(1)</script> &body=x #1 5% "a" 'b' 🔧 سلام שלום`;
