@@ -36,7 +36,7 @@ export function textField(limit: number, whenBlank?: string): Field<string> {
   );
 }
 
-export function readWholeNumber(typed: string | number): number | null {
+function readWholeNumber(typed: string | number): number | null {
   const digits = plain(String(typed)).trim();
   return /^\d{1,15}$/.test(digits) ? Number(digits) : null;
 }

@@ -5,7 +5,7 @@ import { counted } from './text';
 import { byExpiry } from './warranty/lists';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MOST_PENDING = 60;
+const MAX_PENDING_COUNT = 60;
 
 export const BLOCKED_BY_SYSTEM = 'Notifications are off in system settings';
 
@@ -83,7 +83,7 @@ export function planReminders(
   for (const kind of KINDS) {
     const earliestExpiry = addDays(localDate(now), daysAhead(kind, settings));
     // One past the limit is enough to know that some are left out.
-    const enough = ahead.length + MOST_PENDING + 1;
+    const enough = ahead.length + MAX_PENDING_COUNT + 1;
     for (const warranty of byExpiry(warranties)) {
       if (warranty.expiryDate < earliestExpiry || !wantsReminders(warranty)) continue;
       const reminder = reminderFor(warranty, kind, settings);
@@ -92,9 +92,11 @@ export function planReminders(
     }
   }
 
-  const upcoming = ahead.sort((a, b) => a.date.getTime() - b.date.getTime()).slice(0, MOST_PENDING);
+  const upcoming = ahead
+    .sort((a, b) => a.date.getTime() - b.date.getTime())
+    .slice(0, MAX_PENDING_COUNT);
   const last = upcoming.at(-1);
-  if (last && ahead.length > MOST_PENDING) upcoming.push(openTheAppAfter(last));
+  if (last && ahead.length > MAX_PENDING_COUNT) upcoming.push(openTheAppAfter(last));
   return { upcoming, dueEarlierToday };
 }
 

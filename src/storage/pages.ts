@@ -12,7 +12,7 @@ import { byteCount } from '@/domain/text';
 
 import type { PageRecords } from './format';
 
-export const PAGE_BYTES = 256 * 1024;
+const PAGE_BYTES = 256 * 1024;
 /** A split leaves room to grow, so that the next edit does not split the page again. */
 const BYTES_AFTER_SPLIT = PAGE_BYTES * 0.75;
 /** More than any page holds. It bounds how much of a large import is measured in one go. */

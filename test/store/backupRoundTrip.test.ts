@@ -160,6 +160,19 @@ describe('a file rewritten by another program', () => {
   });
 });
 
+test.each([
+  ['2027-01-07 12:00:00Z', '2027-01-07T12:00:00Z'],
+  ['2027-01-07T12:00:00.000+0530', '2027-01-07T12:00:00.000+05:30'],
+  ['2027-01-07 12:00:00-05:00', '2027-01-07T12:00:00-05:00'],
+])('timestamp %j is imported as %j', async (createdAt, expectedTimestamp) => {
+  const source = await openStoreWithRecords({ repairs: [createRepair({ createdAt })] });
+  const target = await openStore();
+
+  await target.importFile(await source.exportJson());
+
+  expect(target.getUserData().repairs[0].createdAt).toBe(expectedTimestamp);
+});
+
 describe('a large file', () => {
   const records = generateRecords(600, 8, NOW);
   for (const warranty of records.warranties) warranty.notes = '語🔧'.repeat(200);

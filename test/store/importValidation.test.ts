@@ -69,6 +69,7 @@ test.each([
 
 test.each([
   ['a newer schemaVersion', (file) => (file.schemaVersion = 2), /version 2.*version 1/],
+  ['a quoted schemaVersion', (file) => (file.schemaVersion = '1'), /is "1"\. Use a number/],
   ['a missing list', (file) => delete file.repairJobs, /no list of repairJobs/],
   [
     'a non-numeric periodValue',

@@ -53,6 +53,11 @@ async function readDocument(file: ChosenFile, checkpoint: Checkpoint): Promise<J
   if (!isJsonObject(document) || document.schemaVersion === undefined) {
     throw new BackupRefused('It is not a Covermend backup: it has no schemaVersion.');
   }
+  if (typeof document.schemaVersion !== 'number') {
+    throw new BackupRefused(
+      `schemaVersion is ${quoted(document.schemaVersion)}. Use a number without quotes.`,
+    );
+  }
   if (document.schemaVersion !== SCHEMA_VERSION) {
     throw new BackupRefused(
       `It has format version ${quoted(document.schemaVersion)}, and this app reads version ${SCHEMA_VERSION}.`,

@@ -14,10 +14,15 @@ import { BackupRefused } from './backup';
 
 const QUOTE_LIMIT = 40;
 
-const timestamp = z.iso.datetime({
-  offset: true,
-  error: 'Use a time such as 2024-02-29T09:00:00Z.',
-});
+/** Rewrites a space separator as `T` and an offset `+hhmm` as `+hh:mm`, which `Date.parse` specifies. */
+function normalizeTimestamp(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+const timestamp = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .check(z.iso.datetime({ offset: true, error: 'Use a time such as 2024-02-29T09:00:00Z.' }));
 const stage = z.enum(STAGES);
 const recordMeta = z.object({ id: idField, createdAt: timestamp, updatedAt: timestamp });
 
