@@ -2,10 +2,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormText } from '@/components/fields/FormText';
-import { suggestCustomers, type Customer } from '@/domain/counter/customers';
+import { preloadCustomerIndex, suggestCustomers, type Customer } from '@/domain/counter/customers';
 import { dialCodeText, phoneText } from '@/domain/phone';
 import { counted } from '@/domain/text';
 import { useAppState, useConventions } from '@/hooks/useApp';
+import { useIndexPreload } from '@/hooks/useIndexPreload';
 
 import { fillIn, type RepairForm } from './repairForm';
 import { Suggestion } from './Suggestion';
@@ -43,6 +44,7 @@ export function CustomerFields({
 }): ReactNode {
   const { country } = useConventions();
   const [lastTyped, setLastTyped] = useState<CustomerField | null>(null);
+  useIndexPreload(preloadCustomerIndex);
 
   const choose = ({ name, phone }: Customer): void => {
     fillIn(form, 'customerName', name);

@@ -3,12 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { CATEGORY_ICONS } from '@/components/warranties/categories';
 import { CoverWhenReceivedPill } from '@/components/warranties/StatusPill';
-import { recogniseDevice } from '@/domain/counter/devices';
+import { preloadDeviceIndex, recogniseDevice } from '@/domain/counter/devices';
 import { dateText, isCalendarDate } from '@/domain/dates';
 import type { Repair } from '@/domain/model';
 import { joined } from '@/domain/text';
 import { coverWhenReceivedText } from '@/domain/warranty/wording';
 import { useAppState } from '@/hooks/useApp';
+import { useIndexPreload } from '@/hooks/useIndexPreload';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { fillIn, type RepairForm } from './repairForm';
@@ -24,6 +25,7 @@ export function KnownDevice({ form, edited }: { form: RepairForm; edited?: Repai
     control: form.control,
     name: ['serialOrImei', 'warrantyId', 'receivedAt'],
   });
+  useIndexPreload(preloadDeviceIndex);
   if (typed === '') return null;
 
   const { warranty, lastRepair } = recogniseDevice({ warranties, repairs }, typed, edited);

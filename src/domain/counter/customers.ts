@@ -1,7 +1,8 @@
+import { mapInBatches, type Checkpoint } from '../batches';
 import { cached } from '../cache';
-import type { ById, Repair } from '../model';
+import type { ById, Ledger, Repair } from '../model';
 import { newestFirst, recencyKey, repairsWhere } from '../repair/lists';
-import { matching, termsOf, type Indexed } from '../search/query';
+import { matching, termsOf, type Folded, type Indexed } from '../search/query';
 import { spellings } from '../search/searchable';
 import { fold, foldIdentifier } from '../text';
 
@@ -18,26 +19,40 @@ const FEWEST_DIGITS = 3;
 /** Starts with a space, as each later word does, so that the start of a word can be looked for. */
 const nameKey = (name: string): string => ` ${fold(name).replace(/\s+/g, ' ')}`;
 
-/** A customer is a name with a phone, so people who share a phone stay apart. Latest first. */
-export const customerIndex = cached((repairs: ById<Repair>): Indexed<Customer>[] => {
+const foldCustomerFields = cached((repair: Repair): Folded => ({
+  words: nameKey(repair.customerName),
+  identifiers: spellings('phone', repair.customerPhone),
+}));
+
+/** Returns one entry for each distinct pair of name and phone number, most recent first. */
+const getCustomerIndex = cached((repairs: ById<Repair>): Indexed<Customer>[] => {
   const entries = new Map<string, Indexed<Customer>>();
-  for (const { customerName: name, customerPhone: phone } of newestFirst(repairs)) {
-    const words = nameKey(name);
-    const known = entries.get(phone + words);
-    if (known) known.item.jobCount++;
+  for (const repair of newestFirst(repairs)) {
+    const { words, identifiers } = foldCustomerFields(repair);
+    const key = repair.customerPhone + words;
+    const existingEntry = entries.get(key);
+    if (existingEntry) existingEntry.item.jobCount++;
     else {
-      const item = { name, phone, jobCount: 1 };
-      entries.set(phone + words, { item, words, identifiers: spellings('phone', phone) });
+      const item = { name: repair.customerName, phone: repair.customerPhone, jobCount: 1 };
+      entries.set(key, { item, words, identifiers });
     }
   }
   return Array.from(entries.values());
 });
 
+export async function preloadCustomerIndex(
+  { repairs }: Ledger,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  await mapInBatches(newestFirst(repairs), checkpoint, foldCustomerFields);
+  getCustomerIndex(repairs);
+}
+
 export function suggestCustomers(repairs: ById<Repair>, typed: string): Customer[] {
   const bare = foldIdentifier(typed);
   if (bare.length < (/^\d+$/.test(bare) ? FEWEST_DIGITS : FEWEST_LETTERS)) return [];
 
-  const index = customerIndex(repairs);
+  const index = getCustomerIndex(repairs);
   const terms = termsOf(typed);
   const wordStarts = terms.map((term) => ({ ...term, words: ` ${term.words}` }));
   const best = matching(index, wordStarts).slice(0, MOST_SUGGESTIONS);

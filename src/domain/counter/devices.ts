@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../batches';
 import { cached } from '../cache';
 import type { ById, Ledger, Repair, Warranty } from '../model';
 import { sortedBy } from '../ordering';
@@ -33,6 +34,15 @@ const warrantiesByIdentifier = byIdentifier<Warranty>((each) => [
   each.serialNumber,
 ]);
 const repairsByIdentifier = byIdentifier<Repair>((each) => [each.serialOrImei]);
+
+export async function preloadDeviceIndex(
+  { warranties, repairs }: Ledger,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  warrantiesByIdentifier(warranties);
+  await checkpoint(0.5);
+  repairsByIdentifier(repairs);
+}
 
 /** The longest-running warranty with this serial or IMEI, and its latest job before `edited`. */
 export function recogniseDevice(

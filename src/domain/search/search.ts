@@ -1,3 +1,4 @@
+import { mapInBatches, type Checkpoint } from '../batches';
 import { cached } from '../cache';
 import type { ById, Ledger, Repair, Warranty } from '../model';
 import { listRepairs } from '../repair/lists';
@@ -21,6 +22,14 @@ const repairIndex = cached((repairs: ById<Repair>) => {
   const { open, closed } = listRepairs(repairs, null);
   return open.concat(closed).map(indexRepair);
 });
+
+export async function preloadSearchIndex(
+  { warranties, repairs }: Ledger,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  await mapInBatches(Array.from(warranties.values()), checkpoint, indexWarranty);
+  await mapInBatches(Array.from(repairs.values()), checkpoint, indexRepair);
+}
 
 /** In the list's default order. A blank query finds them all. */
 export function findWarranties(

@@ -9,9 +9,10 @@ import { SearchBox } from '@/components/search/SearchBox';
 import { WarrantyCard } from '@/components/warranties/WarrantyCard';
 import { isRepair, type Repair, type Warranty } from '@/domain/model';
 import { explainMatch } from '@/domain/search/highlights';
-import { searchRecords } from '@/domain/search/search';
+import { preloadSearchIndex, searchRecords } from '@/domain/search/search';
 import { walkRepair, walkWarranty } from '@/domain/search/searchable';
 import { useAppState, useConventions, useOutlook } from '@/hooks/useApp';
+import { useIndexPreload } from '@/hooks/useIndexPreload';
 import { useSettled } from '@/hooks/useSettled';
 
 const DEBOUNCE_MS = 250;
@@ -23,6 +24,7 @@ export function SearchScreen(): ReactNode {
   const { country } = useConventions();
   const [typed, setTyped] = useState('');
   const query = useSettled(typed.trim(), DEBOUNCE_MS);
+  useIndexPreload(preloadSearchIndex);
 
   const sections = useMemo((): ListSection<Warranty | Repair>[] => {
     const found = searchRecords({ warranties, repairs }, query, outlook);
