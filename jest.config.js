@@ -4,6 +4,7 @@ const sharedConfig = {
 };
 
 function createPlatformProject(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...sharedConfig,
     displayName: platform,
@@ -11,6 +12,8 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    // These library builds are already CommonJS. Skipping Babel for them shortens an uncached run.
+    transformIgnorePatterns: [...transformIgnorePatterns, '/lib/commonjs/.*\\.js$'],
   };
 }
 

@@ -1,6 +1,9 @@
 import { format } from 'node:util';
 
+import { NativeModules, ReactNativeVersion } from 'react-native';
+
 import { TODAY } from '../support/records';
+import { installAndroidPickerModules } from './mocks/androidPickers';
 import { installAsyncStorageModule } from './mocks/asyncStorage';
 
 jest.mock('react-native-worklets', () =>
@@ -46,6 +49,10 @@ jest.mock('expo-notifications', () => jest.requireActual('./mocks/notifications'
 jest.mock('expo-print', () => jest.requireActual('./mocks/print'));
 jest.mock('expo-sharing', () => jest.requireActual('./mocks/sharing'));
 installAsyncStorageModule();
+installAndroidPickerModules();
+
+// The preset reports version 1000.0.0, for which the drawer imports a deprecated API.
+NativeModules.PlatformConstants.getConstants = () => ({ reactNativeVersion: ReactNativeVersion });
 
 let consoleMessages: string[] = [];
 

@@ -14,8 +14,6 @@ import type { DateTimeInputProps } from '../dateTimeInput';
 
 /** Noon is on the same day whatever daylight saving does around midnight. */
 const NOON = '12:00';
-/** A time is shown on a day that had no clock change, so that every time exists. */
-const STEADY_DAY = '2024-01-16';
 
 interface PickerSetup {
   mode: 'date' | 'time';
@@ -78,7 +76,9 @@ export function DeviceDateTimeInput({
 
   const setup: PickerSetup = {
     mode,
-    value: mode === 'date' ? localMoment(value || today, NOON) : localMoment(STEADY_DAY, value),
+    // A time uses today's date: Hermes applies the zone's current UTC offset to past dates, while
+    // the native picker applies the historical one.
+    value: mode === 'date' ? localMoment(value || today, NOON) : localMoment(today, value),
     maximumDate: latestDate ? localMoment(latestDate, '23:59') : undefined,
   };
   const pick = (moment: Date): void =>
