@@ -5,6 +5,11 @@ const sharedConfig = {
 
 function createPlatformProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    // Reanimated is mocked, and its Babel plugin takes a third of an uncached transform.
+    presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
+  };
   return {
     ...sharedConfig,
     displayName: platform,
@@ -12,6 +17,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     // These library builds are already CommonJS. Skipping Babel for them shortens an uncached run.
     transformIgnorePatterns: [...transformIgnorePatterns, '/lib/commonjs/.*\\.js$'],
   };

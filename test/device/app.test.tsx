@@ -20,7 +20,7 @@ import {
   tapNotification,
 } from '../native/mocks/notifications';
 import { getLastSharedFile } from '../native/mocks/sharing';
-import { pickDateTime } from '../native/nativeViews';
+import { pickDateTime } from '../native/pickers';
 import {
   enterText,
   flushTransitions,

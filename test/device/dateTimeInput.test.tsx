@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { openDateDialog, openTimeDialog } from '../native/mocks/androidPickers';
-import { changeIosDateTimePicker, getNativeView, pickDateTime } from '../native/nativeViews';
+import { getNativeView } from '../native/nativeViews';
+import { changeIosDateTimePicker, pickDateTime } from '../native/pickers';
 import { describeOnPlatform } from '../native/platform';
 import { renderApp } from '../native/renderApp';
 import { openSection, pressButton } from '../native/userActions';

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 
-import { NativeModules, ReactNativeVersion } from 'react-native';
+import { NativeModules } from 'react-native';
+import { version as reactNativeVersion } from 'react-native/package.json';
 
 import { TODAY } from '../support/records';
 import { installAndroidPickerModules } from './mocks/androidPickers';
@@ -52,7 +53,10 @@ installAsyncStorageModule();
 installAndroidPickerModules();
 
 // The preset reports version 1000.0.0, for which the drawer imports a deprecated API.
-NativeModules.PlatformConstants.getConstants = () => ({ reactNativeVersion: ReactNativeVersion });
+const [major, minor, patch] = reactNativeVersion.split('.').map(Number);
+NativeModules.PlatformConstants.getConstants = () => ({
+  reactNativeVersion: { major, minor, patch },
+});
 
 let consoleMessages: string[] = [];
 

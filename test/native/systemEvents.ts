@@ -1,12 +1,12 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter } from 'react-native';
 
-import { getNativeView } from './nativeViews';
-import { flushTransitions, getOpenModal } from './userActions';
+import { getNativeView, queryNativeViews, queryOpenModal } from './nativeViews';
+import { flushTransitions } from './userActions';
 
 /** Android sends the back button to an open Modal, and to BackHandler only when there is none. */
 export async function pressAndroidBack() {
-  const modal = getOpenModal();
+  const modal = queryOpenModal();
   if (modal) fireEvent(modal, 'requestClose');
   else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await flushTransitions();
@@ -28,5 +28,15 @@ export async function returnToForeground() {
       if (eventName === 'change') listener('active');
     }
   });
+  await flushTransitions();
+}
+
+/** Simulates VoiceOver's two-finger scrub. */
+export async function performEscapeGesture() {
+  // A layout-only View is removed from the native tree, with its handler, unless `collapsable` is false.
+  const target = queryNativeViews('View').findLast(
+    ({ props }) => props.onAccessibilityEscape && props.collapsable === false,
+  );
+  if (target) fireEvent(target, 'accessibilityEscape');
   await flushTransitions();
 }

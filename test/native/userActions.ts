@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { queryOpenModal } from './nativeViews';
+
 /** Longer than a sheet's animation and the period in which a detail footer ignores presses. */
 const TRANSITION_DURATION_MS = 500;
 
@@ -9,13 +11,9 @@ export async function flushTransitions() {
   await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS));
 }
 
-export function getOpenModal() {
-  return screen.UNSAFE_root.findAll(({ type }) => type === 'Modal').at(-1);
-}
-
 /** An open Modal blocks input to the screen below it. */
 function getInteractiveLayer() {
-  const modal = getOpenModal();
+  const modal = queryOpenModal();
   return modal ? within(modal) : screen;
 }
 

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { describeOnPlatform } from '../native/platform';
 import { renderApp, renderRepairDetail } from '../native/renderApp';
-import { pressAndroidBack, swipeBackOnIos } from '../native/systemEvents';
+import { performEscapeGesture, pressAndroidBack, swipeBackOnIos } from '../native/systemEvents';
 import { enterText, pressButton } from '../native/userActions';
 
 describe("leaving a form with Android's back button or the iOS back gesture", () => {
@@ -88,5 +88,16 @@ describeOnPlatform('android', "Android's back button", () => {
     await pressAndroidBack();
 
     expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+});
+
+describeOnPlatform('ios', "VoiceOver's escape gesture", () => {
+  it('closes a sheet', async () => {
+    await renderRepairDetail();
+    await pressButton('Advance stage');
+
+    await performEscapeGesture();
+
+    expect(screen.queryByRole('heading', { name: 'Move to Inspection?' })).not.toBeOnTheScreen();
   });
 });

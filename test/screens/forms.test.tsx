@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getKeyboardPadding, hideKeyboard, showKeyboard } from '../native/keyboard';
 import { renderApp, renderRepairDetail } from '../native/renderApp';
-import { isAnnounced } from '../native/screenReader';
 import { pressButton } from '../native/userActions';
 
 const KEYBOARD_HEIGHT = 300;
@@ -31,7 +31,9 @@ describe('a form screen', () => {
     await pressButton('Save');
 
     const [firstError] = screen.getAllByRole('alert');
-    expect(isAnnounced(firstError.props.children)).toBe(true);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      firstError.props.children,
+    );
   });
 });
 

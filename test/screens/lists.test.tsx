@@ -27,6 +27,7 @@ describe('a short list', () => {
 
     await pressButton('Delete');
 
+    // FlashList recycles cells, so after an update the tree order is not the visual order.
     expect(getProductNames().sort()).toEqual(['In -5', 'In 100']);
   });
 

@@ -3,7 +3,7 @@ import { Keyboard, Platform, processColor } from 'react-native';
 
 import { DARK } from '@/theme/palettes';
 
-import { getItemPicker, selectPickerItem } from '../native/nativeViews';
+import { getItemPicker, selectPickerItem } from '../native/pickers';
 import { describeOnPlatform } from '../native/platform';
 import { renderApp } from '../native/renderApp';
 import { enterText, openSection, pressButton, pressControl } from '../native/userActions';
