@@ -109,3 +109,15 @@ test.describe('deleting the last card', () => {
     await expect(app.repairCards).toHaveText([/R-0039/]);
   });
 });
+
+// Each delete races the old rows' layout events against the new data, so one is not enough.
+test('deleting every card in turn throws no error', async ({ app }) => {
+  await app.openApp();
+
+  for (let cardCount = 9; cardCount > 0; cardCount--) {
+    await expect(app.getByRole('radio', `All, ${cardCount}`)).toBeVisible();
+    await app.warrantyCards.first().click();
+    await app.deleteRecord();
+  }
+  await expect(app.getByText('No warranties yet')).toBeVisible();
+});

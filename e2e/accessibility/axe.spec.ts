@@ -11,6 +11,7 @@ async function findViolations(page: Page) {
   // The default mode opens an extra tab per scan to support iframes, which the app does not have.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

@@ -2,7 +2,7 @@ import { readStorage, restartWithRoot } from '../support/storage';
 import { expect, test } from '../support/test';
 
 const NEWER_VERSION = { schemaVersion: 2 };
-const MISSING_PAGE = { page: null, pageKeys: ['covermend:page:missing'] };
+const DAMAGED_SETTINGS = { settings: null };
 
 test.beforeEach(async ({ app }) => {
   await app.openApp();
@@ -10,12 +10,9 @@ test.beforeEach(async ({ app }) => {
 
 for (const { cause, rootFields } of [
   { cause: 'a newer schema version', rootFields: NEWER_VERSION },
-  { cause: 'a missing page', rootFields: MISSING_PAGE },
+  { cause: 'damaged settings', rootFields: DAMAGED_SETTINGS },
 ]) {
-  test(`after ${cause}, the recovery screen leaves stored data untouched`, async ({
-    app,
-    page,
-  }) => {
+  test(`with ${cause}, the recovery screen leaves stored data untouched`, async ({ app, page }) => {
     const expectedStorage = await restartWithRoot(page, rootFields);
     await expect(app.getByText("Couldn't open your records")).toBeVisible();
 
@@ -30,7 +27,7 @@ for (const { cause, rootFields } of [
 }
 
 test('the recovery export restores every record after Start over', async ({ app, page }) => {
-  await restartWithRoot(page, { settings: null });
+  await restartWithRoot(page, DAMAGED_SETTINGS);
   const { text } = await app.exportFile('Export what can be read');
   await app.tapButton('Start over');
   await app.getField('Type DELETE to confirm').fill('DELETE');
