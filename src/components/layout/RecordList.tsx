@@ -6,7 +6,7 @@ import { Heading } from '@/components/common/Heading';
 import { isRepair, type Repair, type Warranty } from '@/domain/model';
 import { SPACE } from '@/theme/metrics';
 
-import { AsleepWhileHidden } from './AsleepWhileHidden';
+import { FreezeWhileHidden } from './FreezeWhileHidden';
 import { Page } from './Page';
 
 export interface ListSection<T> {
@@ -77,7 +77,7 @@ export function RecordList<T extends Warranty | Repair>({
 
   if (rows.length === 0) return children;
   return (
-    <AsleepWhileHidden>
+    <FreezeWhileHidden>
       <FlashList
         ref={list}
         data={rows}
@@ -88,7 +88,7 @@ export function RecordList<T extends Warranty | Repair>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingTop: topGap, paddingBottom: CLEAR_OF_ADD_BUTTON }}
       />
-    </AsleepWhileHidden>
+    </FreezeWhileHidden>
   );
 }
 

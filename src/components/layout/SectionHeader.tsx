@@ -1,6 +1,7 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { DrawerActions, useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +24,32 @@ interface SectionHeaderProps {
   withAlerts?: boolean;
   /** The screen's filters, or a line about it. */
   children?: ReactNode;
+}
+
+function MenuButton(): ReactNode {
+  const navigation = useAppNavigation();
+  const isDrawerOpen = useDrawerStatus() === 'open';
+  const button = useRef<View>(null);
+
+  // A drawer that is dismissed without navigating returns the focus to its opener.
+  useEffect(() => {
+    if (!isDrawerOpen || !navigation.isFocused()) return;
+    const opener = button.current;
+    return () => {
+      if (navigation.isFocused()) opener?.focus();
+    };
+  }, [isDrawerOpen, navigation]);
+
+  return (
+    <IconButton
+      ref={button}
+      icon="menu-outline"
+      size={26}
+      label="Open menu"
+      tone="onHeader"
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
 }
 
 function AlertsBell(): ReactNode {
@@ -60,15 +87,7 @@ export function SectionHeader({
       {isFocused && <StatusBar style="light" />}
       <Page>
         <Row gap={0} style={styles.bar}>
-          {!isWide && (
-            <IconButton
-              icon="menu-outline"
-              size={26}
-              label="Open menu"
-              tone="onHeader"
-              onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-            />
-          )}
+          {!isWide && <MenuButton />}
           <AppText
             role="heading"
             variant="screenTitle"
