@@ -8,6 +8,7 @@ import { SPACE } from '@/theme/metrics';
 
 import { FreezeWhileHidden } from './FreezeWhileHidden';
 import { Page } from './Page';
+import { useBlankListRecovery } from './useBlankListRecovery';
 
 export interface ListSection<T> {
   heading: string | null;
@@ -46,6 +47,7 @@ export function RecordList<T extends Warranty | Repair>({
   children,
 }: RecordListProps<T>): ReactNode {
   const list = useRef<FlashListRef<ListRow<T>>>(null);
+  const rerenderIfBlank = useBlankListRecovery(list);
 
   const rows = useMemo(
     () =>
@@ -84,6 +86,7 @@ export function RecordList<T extends Warranty | Repair>({
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
+        onScroll={rerenderIfBlank}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingTop: topGap, paddingBottom: CLEAR_OF_ADD_BUTTON }}

@@ -70,6 +70,8 @@ export function Overlay({
         >
           <View
             style={[styles.area, { paddingTop: top + 12 }, placement]}
+            // View flattening would remove this view, and its escape handler with it.
+            collapsable={false}
             onAccessibilityEscape={onBack}
           >
             {children}

@@ -28,7 +28,7 @@ export function CoverPreview({
   const status = cover && statusOf(cover, outlook);
 
   return (
-    <Row wrap gap={4} role="status" aria-live="polite" testID="cover-preview">
+    <Row wrap gap={4} role="status" aria-live="polite" collapsable={false} testID="cover-preview">
       <Cell needs={160}>
         <AppText variant="caption" tone="faint">
           {expiryLabel(status ?? 'active')}
