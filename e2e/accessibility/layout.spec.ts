@@ -5,6 +5,8 @@ import { SCENE_SEQUENCES } from '../support/scenes';
 import { expect, test } from '../support/test';
 
 const MIN_TOUCH_TARGET = 44;
+// react-native-web sets this attribute on every `Text`.
+const TEXT_SELECTOR = '[dir=auto]';
 const CONTROL_SELECTOR =
   'button, a, input, textarea, select, [role=button], [role=radio], [role=tab], [role=switch]';
 
@@ -16,22 +18,28 @@ function getShownElements(page: Page, selector: string) {
     .filter({ visible: true });
 }
 
-/** Lists text and controls that extend sideways past the viewport or one of their ancestors. */
+/** Lists the text that leaves any of its containers, and the controls that one of them clips. */
 function findHorizontalOverflows(page: Page) {
-  return getShownElements(page, `[dir=auto], ${CONTROL_SELECTOR}`).evaluateAll((elements) => {
-    const roundingTolerance = 1;
-    return elements
-      .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
-        for (let parent = element.parentElement; parent; parent = parent.parentElement) {
-          if (getComputedStyle(parent).overflowX === 'visible') continue;
-          const clip = parent.getBoundingClientRect();
-          if (Math.max(clip.left - left, right - clip.right) > roundingTolerance) return true;
-        }
-        return false;
-      })
-      .map((element) => element.ariaLabel ?? element.textContent);
-  });
+  return getShownElements(page, `${TEXT_SELECTOR}, ${CONTROL_SELECTOR}`).evaluateAll(
+    (elements, textSelector) => {
+      const roundingTolerance = 1;
+      return elements
+        .filter((element) => {
+          const { left, right } = element.getBoundingClientRect();
+          for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+            const { display, overflowX } = getComputedStyle(parent);
+            if (display === 'contents') continue;
+            // A control may use negative margins to enlarge its touch target.
+            if (overflowX === 'visible' && !element.matches(textSelector)) continue;
+            const bounds = parent.getBoundingClientRect();
+            if (Math.max(bounds.left - left, right - bounds.right) > roundingTolerance) return true;
+          }
+          return false;
+        })
+        .map((element) => element.ariaLabel ?? element.textContent);
+    },
+    TEXT_SELECTOR,
+  );
 }
 
 function findSmallControls(page: Page) {
