@@ -4,6 +4,21 @@ import { launchOptions } from './dev/tools/chromium';
 
 const port = Number(process.env.TEST_PORT ?? 4173);
 
+const DISABLED_FEATURES = [
+  // Chromium renders these address bar popups for every test, at about one CPU second each time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries for input and background requests.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -14,7 +29,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    launchOptions,
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',
