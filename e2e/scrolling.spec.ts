@@ -22,6 +22,8 @@ function getCardsInViewport(cards: Locator) {
 /** Scrolls down by `distance` points and waits until other cards fill the viewport. */
 async function scrollList(page: Page, cards: Locator, distance: number) {
   await cards.first().waitFor();
+  // A drawer that is still closing would receive the wheel event.
+  await waitForAnimations(page);
   const previousCards = await getCardsInViewport(cards);
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, distance);
