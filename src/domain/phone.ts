@@ -30,25 +30,43 @@ export function dialCodeText(country: CountryCode): string {
   return `${country} +${getCountryCallingCode(country)}`;
 }
 
-const prefixesByRange = new Map<string, { trunk: string; skip: number }>();
+/** Enough E.164 characters to determine the trunk prefix, such as the leading 0. */
+const SHORT_PREFIX_LENGTH = 6;
+/** For numbers that match no format, and for Argentina, which inserts 15 after the area code. */
+const LONG_PREFIX_LENGTH = 10;
+
+/** Maps a masked number such as `+6141xxxxxxx` to the national form of its prefix, `041`. */
+const nationalPrefixCache = new Map<string, string>();
+
+function maskNumber(e164: string, prefixLength: number): string {
+  return e164.slice(0, prefixLength).padEnd(e164.length, 'x');
+}
+
+function getCachedDigits(e164: string, prefixLength: number): string | undefined {
+  const nationalPrefix = nationalPrefixCache.get(maskNumber(e164, prefixLength));
+  return nationalPrefix === undefined ? undefined : nationalPrefix + e164.slice(prefixLength);
+}
 
 /**
- * The digits of a number's national format, such as 0412345678. Formatting is too slow to run on
- * every job, so what one number shows is reused for those that start alike and are as long.
+ * Returns the digits of the national format of `e164`, such as 0412345678. Formatting is too slow
+ * to run on every job, so its result is reused for numbers with the same prefix and length.
  */
-export function nationalDigits(e164: string): string {
-  const range = e164.slice(0, 5) + e164.length;
-  const known = prefixesByRange.get(range);
-  if (known) return known.trunk + e164.slice(known.skip);
+export function getNationalDigits(e164: string): string {
+  const cachedDigits =
+    getCachedDigits(e164, SHORT_PREFIX_LENGTH) ?? getCachedDigits(e164, LONG_PREFIX_LENGTH);
+  if (cachedDigits !== undefined) return cachedDigits;
 
   const phone = parsePhoneNumberFromString(e164);
   if (!phone) return '';
-  const national = phone.formatNational();
-  const digits = national.replace(/\D/g, '');
-  // An ungrouped number fitted no format, and Argentina adds digits in the middle.
-  if (national !== digits && digits.endsWith(phone.nationalNumber)) {
-    const { length } = phone.nationalNumber;
-    prefixesByRange.set(range, { trunk: digits.slice(0, -length), skip: e164.length - length });
+  const nationalFormat = phone.formatNational();
+  const digits = nationalFormat.replace(/\D/g, '');
+
+  const hasRegularFormat = nationalFormat !== digits && digits.endsWith(phone.nationalNumber);
+  const prefixLength = hasRegularFormat ? SHORT_PREFIX_LENGTH : LONG_PREFIX_LENGTH;
+  const suffix = e164.slice(prefixLength);
+  if (digits.endsWith(suffix)) {
+    const nationalPrefix = digits.slice(0, digits.length - suffix.length);
+    nationalPrefixCache.set(maskNumber(e164, prefixLength), nationalPrefix);
   }
   return digits;
 }

@@ -2,7 +2,7 @@ import { getExampleNumber } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
 
 import { COUNTRY_CODES } from '@/domain/countries';
-import { nationalDigits, phoneText, readPhone, smsLink } from '@/domain/phone';
+import { getNationalDigits, phoneText, readPhone, smsLink } from '@/domain/phone';
 
 test.each([
   '0412 345 678',
@@ -42,14 +42,24 @@ test('readPhone inverts phoneText for the example number of every country', () =
   }
 });
 
-test('nationalDigits equals the national format on a cache miss and a cache hit', () => {
+test('getNationalDigits equals the national format on a cache miss and a cache hit', () => {
   for (const country of COUNTRY_CODES) {
     const example = getExampleNumber(country, examples)!;
     const expectedDigits = example.formatNational().replace(/\D/g, '');
-    const uncachedDigits = nationalDigits(example.number);
-    const cachedDigits = nationalDigits(example.number);
+    const uncachedDigits = getNationalDigits(example.number);
+    const cachedDigits = getNationalDigits(example.number);
     expect([uncachedDigits, cachedDigits]).toEqual([expectedDigits, expectedDigits]);
   }
+});
+
+test.each([
+  ['+5493451680519', '+5493454680519', '0345415680519'],
+  ['+5493585159136', '+5493585459136', '0358155459136'],
+  ['+995790994441', '+995706994441', '0706994441'],
+  ['+5491123450000', '+5491123456789', '0111523456789'],
+])('after caching %s, the national digits of %s are %s', (cachedNumber, number, expectedDigits) => {
+  getNationalDigits(cachedNumber);
+  expect(getNationalDigits(number)).toBe(expectedDigits);
 });
 
 test.each([

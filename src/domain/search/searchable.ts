@@ -1,6 +1,6 @@
 import { cached } from '../cache';
 import type { Repair, Warranty } from '../model';
-import { nationalDigits } from '../phone';
+import { getNationalDigits } from '../phone';
 import { sequenceOf } from '../repair/tickets';
 import { fold, foldIdentifier } from '../text';
 import type { Indexed } from './query';
@@ -56,7 +56,7 @@ export function spellings(kind: FieldKind, value: string): string {
     case 'identifier':
       return foldIdentifier(value);
     case 'phone':
-      return `${value.slice(1)}\n${nationalDigits(value)}`;
+      return `${value.slice(1)}\n${getNationalDigits(value)}`;
     case 'ticket':
       return `r${value.slice(2)}\nr${sequenceOf(value)}`;
   }
