@@ -19,11 +19,12 @@ interface StatusFiltersProps {
 export function StatusFilters({ counts, value, onChange }: StatusFiltersProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const totalCount = counts.active + counts.soon + counts.expired;
+  // A smaller font keeps counts of four or five digits on one row.
+  const countVariant = totalCount < 1000 ? 'barTitle' : 'compact';
   const tile = (status: Status | null): ReactNode => {
     const name = status ? STATUS_NAMES[status] : 'All';
-    const count = numberText(
-      status ? counts[status] : counts.active + counts.soon + counts.expired,
-    );
+    const count = numberText(status ? counts[status] : totalCount);
     const isChosen = status === value;
     const color = isChosen ? palette.chosenTile.text : palette.onHeader;
     return (
@@ -35,7 +36,7 @@ export function StatusFilters({ counts, value, onChange }: StatusFiltersProps): 
         style={[styles.tile, isChosen && styles.chosen]}
       >
         <Row gap={5}>
-          <AppText variant="barTitle" weight="heavy" color={color}>
+          <AppText variant={countVariant} weight="heavy" color={color}>
             {count}
           </AppText>
           {status && (
