@@ -9,7 +9,7 @@ import { paced } from '@/store/pacing';
 const START_DELAY_MS = 50;
 
 /**
- * Runs `preloadIndex` in the background after mount, so that the first keystroke does not have to
+ * Runs `preloadIndex` in the background after mount, so that the first tap or keystroke need not
  * build the index. A lookup that comes earlier builds the missing entries synchronously.
  */
 export function useIndexPreload(

@@ -7,7 +7,8 @@ import { Page } from '@/components/layout/Page';
 import { ChoiceSheet } from '@/components/overlays/ChoiceSheet';
 import type { Option } from '@/components/overlays/OptionRows';
 import type { Category } from '@/domain/model';
-import type { Sort, WarrantyView } from '@/domain/warranty/lists';
+import { preloadSortOrders, type Sort, type WarrantyView } from '@/domain/warranty/lists';
+import { useIndexPreload } from '@/hooks/useIndexPreload';
 
 import { CATEGORY_OPTIONS, categoryOption } from './categories';
 
@@ -31,6 +32,17 @@ const CATEGORY_FILTERS: Option<Category | null>[] = [
   { value: null, label: 'All categories', icon: 'grid-outline' },
   ...CATEGORY_OPTIONS,
 ];
+
+interface SortSheetProps {
+  value: Sort;
+  onChange: (sort: Sort) => void;
+  onClosed: () => void;
+}
+
+function SortSheet(props: SortSheetProps): ReactNode {
+  useIndexPreload(preloadSortOrders);
+  return <ChoiceSheet label="Sort by" options={Object.values(SORT_OPTIONS)} {...props} />;
+}
 
 interface ViewControlsProps {
   view: WarrantyView;
@@ -71,13 +83,7 @@ export function ViewControls({ view, onChange }: ViewControlsProps): ReactNode {
         />
       )}
       {open === 'sort' && (
-        <ChoiceSheet
-          label="Sort by"
-          options={Object.values(SORT_OPTIONS)}
-          value={view.sort}
-          onChange={(sort) => onChange({ sort })}
-          onClosed={onClosed}
-        />
+        <SortSheet value={view.sort} onChange={(sort) => onChange({ sort })} onClosed={onClosed} />
       )}
     </Page>
   );

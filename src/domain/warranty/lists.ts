@@ -1,5 +1,6 @@
+import type { Checkpoint } from '../batches';
 import { addDays } from '../dates';
-import type { ById, Category, Warranty } from '../model';
+import type { ById, Category, Ledger, Warranty } from '../model';
 import { order } from '../ordering';
 import { fold } from '../text';
 import { statusOf, type Outlook, type Status } from './status';
@@ -23,6 +24,15 @@ const ORDERS: Record<Sort, typeof byExpiry> = {
   name: order((warranty) => fold(warranty.productName)),
   purchase: order((warranty) => warranty.purchaseDate, -1),
 };
+
+export async function preloadSortOrders(
+  { warranties }: Ledger,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  ORDERS.name(warranties);
+  await checkpoint(0.5);
+  ORDERS.purchase(warranties);
+}
 
 /** Reverses a list that is in expiry order, leaving those of one day in the order they were added. */
 function latestFirst(soonestFirst: readonly Warranty[]): Warranty[] {

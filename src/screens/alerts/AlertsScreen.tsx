@@ -11,10 +11,11 @@ import { counted } from '@/domain/text';
 import { listAlerts, RECENTLY_EXPIRED_DAYS } from '@/domain/warranty/lists';
 import { useAppState, useExpiringSoonCount, useOutlook } from '@/hooks/useApp';
 import { usePalette } from '@/hooks/usePalette';
+import { useScreenState } from '@/hooks/useScreenState';
 
 export function AlertsScreen(): ReactNode {
   const palette = usePalette();
-  const warranties = useAppState((state) => state.warranties);
+  const warranties = useScreenState((state) => state.warranties);
   const windowDays = useAppState((state) => state.settings.soonWindowDays);
   const soonCount = useExpiringSoonCount();
   const outlook = useOutlook();

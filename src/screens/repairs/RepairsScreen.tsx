@@ -10,11 +10,11 @@ import { renderRepairCard } from '@/components/repairs/RepairCard';
 import { StageTabs } from '@/components/repairs/StageTabs';
 import type { Stage } from '@/domain/model';
 import { listRepairs } from '@/domain/repair/lists';
-import { useAppState } from '@/hooks/useApp';
+import { useScreenState } from '@/hooks/useScreenState';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RepairsScreen({ navigation }: ScreenProps<'Repairs'>): ReactNode {
-  const repairs = useAppState((state) => state.repairs);
+  const repairs = useScreenState((state) => state.repairs);
   const [stage, setStage] = useState<Stage | null>(null);
   const sections = useMemo(() => {
     const { open, closed } = listRepairs(repairs, stage);

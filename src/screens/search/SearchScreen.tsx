@@ -11,15 +11,16 @@ import { isRepair, type Repair, type Warranty } from '@/domain/model';
 import { explainMatch } from '@/domain/search/highlights';
 import { preloadSearchIndex, searchRecords } from '@/domain/search/search';
 import { walkRepair, walkWarranty } from '@/domain/search/searchable';
-import { useAppState, useConventions, useOutlook } from '@/hooks/useApp';
+import { useConventions, useOutlook } from '@/hooks/useApp';
 import { useIndexPreload } from '@/hooks/useIndexPreload';
+import { useScreenState } from '@/hooks/useScreenState';
 import { useSettled } from '@/hooks/useSettled';
 
 const DEBOUNCE_MS = 250;
 
 export function SearchScreen(): ReactNode {
-  const warranties = useAppState((state) => state.warranties);
-  const repairs = useAppState((state) => state.repairs);
+  const warranties = useScreenState((state) => state.warranties);
+  const repairs = useScreenState((state) => state.repairs);
   const outlook = useOutlook();
   const { country } = useConventions();
   const [typed, setTyped] = useState('');

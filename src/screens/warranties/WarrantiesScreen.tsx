@@ -16,12 +16,13 @@ import {
   listWarranties,
   type WarrantyView,
 } from '@/domain/warranty/lists';
-import { useAppState, useOutlook } from '@/hooks/useApp';
+import { useOutlook } from '@/hooks/useApp';
 import { useImport } from '@/hooks/useImport';
+import { useScreenState } from '@/hooks/useScreenState';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): ReactNode {
-  const warranties = useAppState((state) => state.warranties);
+  const warranties = useScreenState((state) => state.warranties);
   const outlook = useOutlook();
   const importing = useImport();
   const [view, setView] = useState(DEFAULT_VIEW);
