@@ -10,10 +10,21 @@ export const MOST_DECIMALS = 3;
 /** Ungrouped, in thousands, or in lakhs and crores, with one mark throughout. */
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?([., '])(\d\d\4)+\d{3})$/;
 
-function withoutCurrency(typed: string, { signs }: Currency): string {
-  const tidy = (text: string): string => plain(text).normalize('NFKC').toLowerCase();
+function normalizeText(text: string): string {
+  return plain(text).normalize('NFKC').toLowerCase();
+}
+
+/** A dot after an abbreviation belongs to it: `Rs.50` is 50, whereas `$.50` is 0.5. */
+function removeCurrencySign(text: string, sign: string): string {
+  const isAbbreviation = /[\p{L}\p{M}/]$/u.test(sign);
+  const hasTrailingDot = isAbbreviation && text.includes(`${sign}.`);
+  return text.replace(hasTrailingDot ? `${sign}.` : sign, ' ');
+}
+
+function extractAmount(input: string, { signs }: Currency): string {
   return signs
-    .reduce((text, sign) => text.replace(tidy(sign), ' '), tidy(typed))
+    .map(normalizeText)
+    .reduce(removeCurrencySign, normalizeText(input))
     .replace(/\u066b/g, '.')
     .replace(/\u066c|\s+/g, ' ')
     .trim()
@@ -30,7 +41,7 @@ function splitAtDecimal(amount: string, decimalSeparator: string): [string, stri
 
 export function readCost(typed: string, conventions: Conventions): Reading<number | null> {
   const { currency, decimalSeparator } = conventions;
-  const amount = withoutCurrency(typed, currency);
+  const amount = extractAmount(typed, currency);
   if (amount === '') return { value: null };
   if (amount.startsWith('-')) return { problem: COST_RANGE_PROBLEM };
 

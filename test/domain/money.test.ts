@@ -77,6 +77,20 @@ test.each([
 });
 
 test.each([
+  ['Rs.50', 'LK', 50],
+  ['kr.50', 'NO', 50],
+  ['S/.50', 'PE', 50],
+  ['Q.50', 'GT', 50],
+  ['50 kr.', 'DK', 50],
+  ['$.50', 'US', 0.5],
+] as const)(
+  'input %j with a dot after the currency sign of %s parses as %p',
+  (input, country, value) => {
+    expect(readCost(input, conventionsFor(country, US_LOCALE))).toEqual({ value });
+  },
+);
+
+test.each([
   [85, 'US', '$85.00'],
   [1200, 'JP', '¥1,200'],
 ] as const)('cost %p in country %s is formatted as %j', (cost, country, expectedText) => {
