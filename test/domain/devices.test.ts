@@ -31,3 +31,11 @@ test('the job being edited does not match itself', () => {
 test.each(['', '-', 'SN-88'])('identifier %j matches nothing', (identifier) => {
   expect(recogniseDevice(records, identifier)).toEqual({});
 });
+
+test.each(['N/A', 'None', 'unknown', '000', '?'])(
+  'placeholder %j does not match a job that has the same placeholder',
+  (placeholder) => {
+    const repairs = indexById([createRepair({ serialOrImei: placeholder })]);
+    expect(recogniseDevice({ ...records, repairs }, placeholder)).toEqual({});
+  },
+);

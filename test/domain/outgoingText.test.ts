@@ -38,6 +38,9 @@ describe('messages', () => {
   test.each([
     ['', 'Inspection'],
     ['Ready for pickup', 'Ready for pickup'],
+    ['New screen. ready for pickup', 'Ready for pickup'],
+    ['Not Ready for pickup', 'Inspection'],
+    ['Ready for pickup on Friday', 'Inspection'],
   ])('with the latest note %j the default topic is %j', (note, expectedTopic) => {
     const repair = createRepair({}, [{ toStage: 'Inspection', note, at: NOW.toISOString() }]);
     expect(likeliestTopic(repair)).toBe(expectedTopic);

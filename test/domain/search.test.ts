@@ -45,6 +45,7 @@ describe.each([
   ["de'longhi", { manufacturer: 'De’Longhi' }, 'Manufacturer: [De’Longhi]'],
   ['laptop bosch', { productName: 'Bosch Laptop' }, 'Product: [Bosch] [Laptop]'],
   ['bosch kett', { manufacturer: 'Bosch' }, 'Product: [Kett]le Manufacturer: [Bosch]'],
+  ['wh1000xm5', { productName: 'WH-1000XM5' }, 'Product: [WH-1000XM5]'],
   ['sn88a', { serialNumber: 'SN-88A' }, 'Serial: [SN-88A]'],
   ['88a', { serialNumber: 'SN-88A' }, 'Serial: SN-[88A]'],
   [
@@ -77,6 +78,9 @@ describe.each([
   ['0412', { customerPhone: '+61412345678' }, 'Phone: [0412] 345 678'],
   ['(0412) 345 - 678', { customerPhone: '+61412345678' }, 'Phone: [0412 345 678]'],
   ['+61412345678', { customerPhone: '+61412345678' }, 'Phone: [0412 345 678]'],
+  ['Sample, Kim', { customerName: 'Kim Sample' }, 'Customer: [Kim] [Sample]'],
+  ['"kim"', { customerName: 'Kim Sample' }, 'Customer: [Kim] Sample'],
+  ['R-0042,', { ticketNo: 'R-0042' }, 'Ticket: [R-0042]'],
   ['leak', { fault: 'Leaks' }, 'Fault: [Leak]s'],
   ['charger', { notes: 'With charger' }, 'Notes: With [charger]'],
   ['ab12', { serialOrImei: 'AB 12/3' }, 'Serial: [AB 12]/3'],
@@ -118,6 +122,11 @@ test.each(['42', 'r42', 'R-0042', '#42', 'r 42', '٤٢'])(
     expect(runSearch(query, { repairs }).repairs).toEqual(repairs);
   },
 );
+
+test.each(['R-042', 'r00042'])('query %j with other zero padding finds ticket R-0042', (query) => {
+  const repairs = [createRepair({ ticketNo: 'R-0042' })];
+  expect(runSearch(query, { repairs }).repairs).toEqual(repairs);
+});
 
 test('warranty results are in the default list order', () => {
   const warranties = [-9, 50, -1, 3].map((daysLeft) => createWarrantyExpiringIn(daysLeft));

@@ -10,6 +10,9 @@ export interface KnownDevice {
   lastRepair: Repair | undefined;
 }
 
+/** Folded forms of what users enter for a missing serial. They identify no device. */
+const PLACEHOLDER_PATTERN = /^(na|no|nil|none|unknown|noserial|[0x?]+)$/;
+
 function byIdentifier<T>(
   identifiersOf: (record: T) => (string | null)[],
 ): (records: ById<T>) => Map<string, T[]> {
@@ -51,6 +54,7 @@ export function recogniseDevice(
   edited?: Repair,
 ): KnownDevice {
   const key = foldIdentifier(typed);
+  if (PLACEHOLDER_PATTERN.test(key)) return { warranty: undefined, lastRepair: undefined };
   const covers = warrantiesByIdentifier(warranties).get(key) ?? [];
   const jobs = repairsByIdentifier(repairs).get(key) ?? [];
   return {

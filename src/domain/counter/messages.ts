@@ -3,7 +3,7 @@ import type { Repair, Shop, Stage } from '../model';
 import { costText } from '../money';
 import { currentNote, isClosed } from '../repair/stages';
 import { READY_FOR_PICKUP } from '../repair/wording';
-import { joined } from '../text';
+import { fold, joined } from '../text';
 
 const ESTIMATE = 'Estimate';
 
@@ -28,7 +28,9 @@ export function messageTopics(repair: Repair): MessageTopic[] {
 }
 
 export function likeliestTopic(repair: Repair): MessageTopic {
-  const isReady = !isClosed(repair) && currentNote(repair).includes(READY_FOR_PICKUP);
+  // Whole clauses are compared, so "Not ready for pickup" does not match.
+  const clauses = fold(currentNote(repair)).split(/\s*[.,;:!?\n]\s*/);
+  const isReady = !isClosed(repair) && clauses.includes(fold(READY_FOR_PICKUP));
   return isReady ? READY_FOR_PICKUP : repair.stage;
 }
 

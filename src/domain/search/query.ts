@@ -6,9 +6,15 @@ export interface Folded {
   identifiers: string;
 }
 
+/** Sentence punctuation and quotation marks at either end of a word. */
+const SURROUNDING_PUNCTUATION = /^[,.;:!?"'“”„«»]+|[,.;:!?"'“”„«»]+$/g;
+
 /** One term per word. A word made only of dashes or brackets would match every identifier. */
 export function termsOf(query: string): Folded[] {
-  return Array.from(new Set(fold(query).split(/\s+/)), (word) => ({
+  const words = fold(query)
+    .split(/\s+/)
+    .map((word) => word.replace(SURROUNDING_PUNCTUATION, ''));
+  return Array.from(new Set(words), (word) => ({
     words: word,
     identifiers: foldIdentifier(word),
   })).filter((term) => term.identifiers !== '');

@@ -44,10 +44,12 @@ export function findWarranties(
 }
 
 function findRepairs(repairs: ById<Repair>, query: string): Repair[] {
-  const found = matching(repairIndex(repairs), termsOf(query));
+  const index = repairIndex(repairs);
+  const matches = matching(index, termsOf(query));
   const ticketNo = readTicket(foldIdentifier(query));
-  const place = ticketNo ? found.findIndex((repair) => repair.ticketNo === ticketNo) : -1;
-  return place > 0 ? found.splice(place, 1).concat(found) : found;
+  const ticketMatch = ticketNo && index.find(({ item }) => item.ticketNo === ticketNo)?.item;
+  if (!ticketMatch) return matches;
+  return [ticketMatch].concat(matches.filter((repair) => repair !== ticketMatch));
 }
 
 export function searchRecords(

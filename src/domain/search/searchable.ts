@@ -27,8 +27,14 @@ type Visit = (label: FieldLabel, kind: FieldKind, value: string | null) => void;
 /** Names a record's searchable fields, most telling first. */
 export type FieldWalk<T> = (record: T, visit: Visit) => void;
 
+/** A hyphenated name is often a model code, so `wh1000xm5` must also match WH-1000XM5. */
+function visitName(visit: Visit, label: FieldLabel, name: string): void {
+  visit(label, 'words', name);
+  if (name.includes('-')) visit(label, 'identifier', name);
+}
+
 export const walkWarranty: FieldWalk<Warranty> = (warranty, visit) => {
-  visit('Product', 'words', warranty.productName);
+  visitName(visit, 'Product', warranty.productName);
   visit('Manufacturer', 'words', warranty.manufacturer);
   visit('Model', 'identifier', warranty.modelNumber);
   visit('Serial', 'identifier', warranty.serialNumber);
@@ -39,7 +45,7 @@ export const walkWarranty: FieldWalk<Warranty> = (warranty, visit) => {
 
 export const walkRepair: FieldWalk<Repair> = (repair, visit) => {
   visit('Customer', 'words', repair.customerName);
-  visit('Item', 'words', repair.itemDescription);
+  visitName(visit, 'Item', repair.itemDescription);
   visit('Ticket', 'ticket', repair.ticketNo);
   visit('Phone', 'phone', repair.customerPhone);
   visit('Serial', 'identifier', repair.serialOrImei);
