@@ -121,3 +121,28 @@ test('deleting every card in turn throws no error', async ({ app }) => {
   }
   await expect(app.getByText('No warranties yet')).toBeVisible();
 });
+
+test('a warranty added after Delete all is not hidden by an earlier filter', async ({ app }) => {
+  await app.openApp();
+  await app.getByRole('radio', /^Expired/).click();
+  await app.openSection('Settings');
+  await app.deleteAllData();
+  await app.openSection('Warranties');
+  await app.addWarranty('Kettle', 100);
+  await app.tapButton('Back');
+
+  await expect(app.warrantyCards).toHaveText([/Kettle/]);
+});
+
+test('a job added after Delete all is not hidden by an earlier stage tab', async ({ app }) => {
+  await app.openApp();
+  await app.openSection('Repairs');
+  await app.getByRole('tab', /^Delivered/).click();
+  await app.openSection('Settings');
+  await app.deleteAllData();
+  await app.openSection('Repairs');
+  await app.addRepair();
+  await app.tapButton('Back');
+
+  await expect(app.repairCards).toHaveText([/R-0045/]);
+});

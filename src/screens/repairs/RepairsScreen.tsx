@@ -25,6 +25,8 @@ export function RepairsScreen({ navigation }: ScreenProps<'Repairs'>): ReactNode
   }, [repairs, stage]);
 
   const hasJobs = repairs.size > 0;
+  // The tabs are hidden on an empty list, and would otherwise hide the next job added.
+  if (!hasJobs && stage !== null) setStage(null);
   const add = (): void => navigation.navigate('RepairForm', {});
 
   return (

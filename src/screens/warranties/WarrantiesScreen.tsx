@@ -40,6 +40,8 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
   }, [warranties, view, outlook]);
 
   const hasWarranties = warranties.size > 0;
+  // The filters are hidden on an empty list, and would otherwise hide the next record added.
+  if (!hasWarranties && view !== DEFAULT_VIEW) setView(DEFAULT_VIEW);
   const changeView = (changed: Partial<WarrantyView>): void => setView({ ...view, ...changed });
   const add = (): void => navigation.navigate('WarrantyForm', {});
 
