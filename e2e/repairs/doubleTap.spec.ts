@@ -1,5 +1,7 @@
+import type { Locator } from '@playwright/test';
+
 import { expect, test } from '../support/test';
-import { REQUIRED_REPAIR_FIELDS } from '../support/testData';
+import { REQUIRED_REPAIR_FIELDS, TODAY } from '../support/testData';
 
 // With motion the second tap hits the closing sheet. Without it, the tap can hit the screen below.
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
@@ -33,3 +35,38 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     });
   });
 }
+
+test.describe('the second tap of a double tap', () => {
+  /** Taps `button` twice with the clock paused. The second tap follows the mount of `revealed`. */
+  async function tapTwice(button: Locator, revealed: Locator) {
+    const page = button.page();
+    await button.hover();
+    await page.clock.pauseAt(`${TODAY}T15:30:00Z`);
+    await page.mouse.down();
+    await page.mouse.up();
+    await revealed.waitFor({ state: 'attached' });
+    await page.clock.runFor(200);
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.resume();
+  }
+
+  test('does not confirm the stage sheet that the first tap opened', async ({ app }) => {
+    await app.openApp();
+    await app.openRepair('R-0044');
+
+    await tapTwice(app.getButton('Advance stage'), app.getButton('Move to Inspection'));
+    await app.closeDialog('Cancel');
+
+    await expect(app.historyEntries).toHaveText([/Received/]);
+  });
+
+  test('does not submit the form that the first tap opened', async ({ app }) => {
+    await app.openApp();
+
+    await tapTwice(app.getButton('Add warranty'), app.getButton('Save'));
+    await app.getButton('Save').hover();
+
+    await expect(app.getByRole('alert')).toHaveCount(0);
+  });
+});

@@ -54,3 +54,25 @@ test('a failed write keeps the sheet and its note for a retry', async ({ app, pa
   await app.closeDialog('Move to Inspection');
   await expect(app.historyEntries).toHaveText([/Inspection.*Glass only/, /Received/]);
 });
+
+test.describe('Escape on a sheet with a typed note', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.openRepair(RECEIVED_TICKET);
+    await app.tapButton('Advance stage');
+    await app.getField('Note').fill('Glass only');
+    await page.keyboard.press('Escape');
+  });
+
+  test('keeps the note after "Keep editing"', async ({ app }) => {
+    await app.tapButton('Keep editing');
+    await app.closeDialog('Move to Inspection');
+
+    await expect(app.historyEntries.first()).toContainText('Glass only');
+  });
+
+  test('closes the sheet without a move after "Discard"', async ({ app }) => {
+    await app.closeDialog('Discard');
+
+    await expect(app.historyEntries).toHaveText([/Received/]);
+  });
+});

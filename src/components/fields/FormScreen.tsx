@@ -1,5 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   useFormState,
   type FieldPath,
@@ -11,10 +10,10 @@ import { Button, ButtonRow } from '@/components/common/Button';
 import { SaveFailure } from '@/components/common/Notice';
 import { RecordHeader } from '@/components/layout/RecordHeader';
 import { Screen } from '@/components/layout/Screen';
-import { Dialog } from '@/components/overlays/Dialog';
 import { useTask } from '@/hooks/useTask';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { DiscardGuard } from './DiscardGuard';
 import { FormScroll } from './FormScroll';
 
 interface FormScreenProps<Values extends FieldValues, Saved> {
@@ -26,33 +25,6 @@ interface FormScreenProps<Values extends FieldValues, Saved> {
   /** Pinned above the buttons. */
   summary?: ReactNode;
   children: ReactNode;
-}
-
-/** Asks before a changed form is left, whichever way that happens. */
-function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
-  const navigation = useAppNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setHeldBack(data.action));
-  if (!heldBack) return null;
-
-  const keepEditing = (): void => setHeldBack(null);
-  const discard = (): void => {
-    setHeldBack(null);
-    navigation.dispatch(heldBack);
-  };
-  return (
-    <Dialog
-      title="Discard changes?"
-      message="What you entered here hasn't been saved."
-      onDismiss={keepEditing}
-      buttons={
-        <>
-          <Button label="Keep editing" look="outline" grow={1} onPress={keepEditing} />
-          <Button label="Discard" look="danger" grow={1} onPress={discard} />
-        </>
-      }
-    />
-  );
 }
 
 export function FormScreen<Values extends FieldValues, Saved>({

@@ -1,24 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BlankSlate } from '@/components/common/BlankSlate';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useSettled } from '@/hooks/useSettled';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { ScrollingPage } from './Page';
 import { RecordHeader } from './RecordHeader';
 import { Screen } from './Screen';
-
-const DOUBLE_TAP_MS = 300;
-
-/** These buttons appear right where Save was, so they sit out the second half of a double tap. */
-function MainActions({ children }: { children: ReactNode }): ReactNode {
-  const takesTaps = useSettled(useIsFocused(), DOUBLE_TAP_MS, false);
-  return <View style={!takesTaps && styles.waiting}>{children}</View>;
-}
 
 interface DetailScreenProps {
   title: string;
@@ -47,7 +36,7 @@ export function DetailScreen({
           <IconButton icon="trash-outline" label="Delete" tone="danger" onPress={onDelete} />
         </RecordHeader>
       }
-      footer={<MainActions>{mainActions}</MainActions>}
+      footer={mainActions}
     >
       <ScrollingPage>{children}</ScrollingPage>
     </Screen>
@@ -68,7 +57,3 @@ export function MissingRecord({ title, name }: { title: string; name: string }):
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  waiting: { pointerEvents: 'none' },
-});

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { paletteStyles } from '@/hooks/usePalette';
 
 import { Page } from './Page';
@@ -17,6 +19,7 @@ interface ScreenProps {
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     // Edge-to-edge Android does not resize for the keyboard, so it needs the padding as iOS does.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
@@ -27,6 +30,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       <SnackbarSlot />
       <View style={[footer ? styles.footer : null, { paddingBottom: bottom }]}>
         {footer && <Page style={styles.footerContent}>{footer}</Page>}
+        {footer && isFocused && <DoubleTapGuard />}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { useSheet } from '@/hooks/useSheet';
 
 import { OptionRows, type ChoiceProps } from './OptionRows';
@@ -16,7 +17,11 @@ export function ChoiceSheet<Value>({
     sheet.close();
   };
   return (
-    <Sheet control={sheet} title={choice.label}>
+    <Sheet
+      control={sheet}
+      title={choice.label}
+      footer={<Button label="Cancel" look="outline" onPress={sheet.close} />}
+    >
       <OptionRows {...choice} onChange={choose} />
     </Sheet>
   );

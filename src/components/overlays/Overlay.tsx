@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { paletteStyles } from '@/hooks/usePalette';
 import { useAppParts } from '@/providers/AppProvider';
 
@@ -77,6 +78,7 @@ export function Overlay({
             {children}
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,15 +1,19 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { ButtonRow } from '@/components/common/Button';
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
+import { Notice } from '@/components/common/Notice';
 import { useGlide } from '@/hooks/useGlide';
 import { paletteStyles } from '@/hooks/usePalette';
 import type { SheetControl } from '@/hooks/useSheet';
 import { MOTION_MS, RADIUS } from '@/theme/metrics';
 
+import { DISCARD_MESSAGE, DISCARD_TITLE, DiscardButtons } from './DiscardButtons';
 import { Overlay } from './Overlay';
 
 const DRAG_TO_CLOSE = 80;
@@ -17,16 +21,23 @@ const DRAG_TO_CLOSE = 80;
 interface SheetProps {
   control: SheetControl;
   title: string;
-  /** A stray tap or drag must not throw away what was typed. */
-  holdsTyping?: boolean;
-  footer?: ReactNode;
+  /** When true, a scrim tap or a drag does not close the sheet, and Back asks for confirmation. */
+  hasUnsavedInput?: boolean;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ control, title, holdsTyping, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  control,
+  title,
+  hasUnsavedInput,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const presence = useGlide(control.isClosing ? 0 : 1, 0);
   const dragged = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({
@@ -37,16 +48,21 @@ export function Sheet({ control, title, holdsTyping, footer, children }: SheetPr
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DRAG_TO_CLOSE && !holdsTyping) control.close();
+      if (translationY > DRAG_TO_CLOSE && !hasUnsavedInput) control.close();
       else dragged.set(withTiming(0, { duration: MOTION_MS }));
     });
+
+  function handleBack(): void {
+    if (hasUnsavedInput) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else control.close();
+  }
 
   return (
     <Overlay
       title={title}
       presence={presence}
-      onBack={control.close}
-      onPressOutside={holdsTyping ? Keyboard.dismiss : control.close}
+      onBack={handleBack}
+      onPressOutside={hasUnsavedInput ? Keyboard.dismiss : control.close}
       placement={styles.atBottom}
     >
       <Animated.View style={[styles.sheet, { paddingBottom: bottom + 16 }, slide]}>
@@ -61,7 +77,23 @@ export function Sheet({ control, title, holdsTyping, footer, children }: SheetPr
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {isConfirmingDiscard && (
+          <View style={styles.footer}>
+            <Notice kind="warning" text={`${DISCARD_TITLE} ${DISCARD_MESSAGE}`} />
+            <ButtonRow>
+              <DiscardButtons
+                onKeepEditing={() => setIsConfirmingDiscard(false)}
+                onDiscard={control.close}
+              />
+            </ButtonRow>
+          </View>
+        )}
+        {!isConfirmingDiscard && (
+          <View style={styles.footer}>
+            {footer}
+            <DoubleTapGuard />
+          </View>
+        )}
       </Animated.View>
     </Overlay>
   );

@@ -38,7 +38,7 @@ export function MessageSheet({
     <Sheet
       control={sheet}
       title="Message customer"
-      holdsTyping={Object.keys(edits).length > 0}
+      hasUnsavedInput={Object.keys(edits).length > 0}
       footer={
         <HandOverButtons name="Message" text={text} openSms={openSms} onClose={sheet.close} />
       }

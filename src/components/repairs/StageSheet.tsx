@@ -59,7 +59,7 @@ export function StageSheet({ repair, step, onClosed }: StageSheetProps): ReactNo
     <Sheet
       control={sheet}
       title={isMove ? `${step > 0 ? 'Move' : 'Step back'} to ${to}?` : 'Add note'}
-      holdsTyping={typed !== ''}
+      hasUnsavedInput={typed !== ''}
       footer={
         <>
           <SaveFailure task={task} />

@@ -19,6 +19,11 @@ export function RecoveryScreen({ trouble }: { trouble: Trouble }): ReactNode {
   const [retry, setRetry] = useState<'untried' | 'busy' | 'failed'>('untried');
   const [isStartingOver, setStartingOver] = useState(false);
 
+  const retryAdvice =
+    trouble === 'newer'
+      ? 'Update the app first.'
+      : 'Closing the app or restarting the phone may help.';
+
   const tryAgain = (): void => {
     setRetry('busy');
     // This screen is gone by then if the store opened.
@@ -32,12 +37,7 @@ export function RecoveryScreen({ trouble }: { trouble: Trouble }): ReactNode {
       message={`${CAUSES[trouble]} Nothing has been changed or removed.`}
     >
       <Button label="Try again" icon="refresh" busy={retry === 'busy'} onPress={tryAgain} />
-      {retry === 'failed' && (
-        <Notice
-          kind="error"
-          text="They still won't open. Closing the app or restarting the phone may help."
-        />
-      )}
+      {retry === 'failed' && <Notice kind="error" text={`They still won't open. ${retryAdvice}`} />}
       <RescueExport />
       <Button label="Start over" look="quiet" onPress={() => setStartingOver(true)} />
       {isStartingOver && (

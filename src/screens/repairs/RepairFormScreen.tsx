@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { Notice } from '@/components/common/Notice';
 import { FormScreen } from '@/components/fields/FormScreen';
 import { RepairFields } from '@/components/repairs/RepairFields';
 import { newRepairForm, repairFormOf, repairFormSchema } from '@/domain/repair/form';
 import { useActions, useAppState, useConventions, useRepair, useWarranty } from '@/hooks/useApp';
-import { useRuledForm } from '@/hooks/useRuledForm';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RepairFormScreen({ navigation, route }: ScreenProps<'RepairForm'>): ReactNode {
@@ -23,9 +24,11 @@ export function RepairFormScreen({ navigation, route }: ScreenProps<'RepairForm'
     () => repairFormSchema(today, conventions, edited),
     [today, conventions, edited],
   );
-  const form = useRuledForm(
+  const storedValues = edited && repairFormOf(edited, conventions);
+  const form = useValidatedForm(
     schema,
-    edited ? repairFormOf(edited, conventions) : newRepairForm(today, warranty),
+    storedValues ?? newRepairForm(today, warranty),
+    storedValues,
   );
 
   const showSaved = (): void => {
@@ -40,6 +43,15 @@ export function RepairFormScreen({ navigation, route }: ScreenProps<'RepairForm'
       form={form}
       save={(details) => saveRepair(id, details)}
       onSaved={showSaved}
+      summary={
+        editId &&
+        !edited && (
+          <Notice
+            kind="warning"
+            text="This job was deleted. Saving adds it again with a new ticket."
+          />
+        )
+      }
     >
       <RepairFields form={form} edited={edited} />
     </FormScreen>

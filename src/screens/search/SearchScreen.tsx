@@ -12,9 +12,9 @@ import { explainMatch } from '@/domain/search/highlights';
 import { preloadSearchIndex, searchRecords } from '@/domain/search/search';
 import { walkRepair, walkWarranty } from '@/domain/search/searchable';
 import { useConventions, useOutlook } from '@/hooks/useApp';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIndexPreload } from '@/hooks/useIndexPreload';
 import { useScreenState } from '@/hooks/useScreenState';
-import { useSettled } from '@/hooks/useSettled';
 
 const DEBOUNCE_MS = 250;
 
@@ -24,7 +24,7 @@ export function SearchScreen(): ReactNode {
   const outlook = useOutlook();
   const { country } = useConventions();
   const [typed, setTyped] = useState('');
-  const query = useSettled(typed.trim(), DEBOUNCE_MS);
+  const query = useDebouncedValue(typed.trim(), DEBOUNCE_MS);
   useIndexPreload(preloadSearchIndex);
 
   const sections = useMemo((): ListSection<Warranty | Repair>[] => {

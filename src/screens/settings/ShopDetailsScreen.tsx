@@ -5,8 +5,8 @@ import { FormScreen } from '@/components/fields/FormScreen';
 import { FormText } from '@/components/fields/FormText';
 import { SHOP_LIMITS, shopFormSchema } from '@/domain/settings';
 import { useActions, useAppState } from '@/hooks/useApp';
-import { useRuledForm } from '@/hooks/useRuledForm';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ShopDetailsScreen({ navigation }: ScreenProps<'ShopDetails'>): ReactNode {
@@ -14,7 +14,7 @@ export function ShopDetailsScreen({ navigation }: ScreenProps<'ShopDetails'>): R
   const showSnackbar = useSnackbar();
   const { shopName, shopPhone, shopTerms, nextTicketSeq } = useAppState((state) => state.settings);
   const schema = useMemo(() => shopFormSchema(nextTicketSeq), [nextTicketSeq]);
-  const form = useRuledForm(schema, {
+  const form = useValidatedForm(schema, {
     shopName,
     shopPhone,
     shopTerms,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { Notice } from '@/components/common/Notice';
 import { FormScreen } from '@/components/fields/FormScreen';
 import { CoverPreview } from '@/components/warranties/CoverPreview';
 import { DroppedImeiNotice } from '@/components/warranties/IdentifierFields';
@@ -12,8 +13,8 @@ import {
   warrantyFormSchema,
 } from '@/domain/warranty/form';
 import { useActions, useAppState, useWarranty } from '@/hooks/useApp';
-import { useRuledForm } from '@/hooks/useRuledForm';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function WarrantyFormScreen({ navigation, route }: ScreenProps<'WarrantyForm'>): ReactNode {
@@ -27,7 +28,8 @@ export function WarrantyFormScreen({ navigation, route }: ScreenProps<'WarrantyF
 
   const schema = useMemo(() => warrantyFormSchema(today, edited), [today, edited]);
   const newValues = original ? duplicateFormOf(original) : BLANK_WARRANTY_FORM;
-  const form = useRuledForm(schema, edited ? warrantyFormOf(edited) : newValues);
+  const storedValues = edited && warrantyFormOf(edited);
+  const form = useValidatedForm(schema, storedValues ?? newValues, storedValues);
 
   const showSaved = (): void => {
     showSnackbar('Warranty saved');
@@ -43,6 +45,9 @@ export function WarrantyFormScreen({ navigation, route }: ScreenProps<'WarrantyF
       onSaved={showSaved}
       summary={
         <>
+          {editId && !edited && (
+            <Notice kind="warning" text="This warranty was deleted. Saving adds it again." />
+          )}
           <DroppedImeiNotice form={form} />
           <CoverPreview form={form} schema={schema} />
         </>
