@@ -64,6 +64,11 @@ export const SCENE_SEQUENCES: Record<string, SceneSequence> = {
       await app.page.keyboard.press('Escape');
       await app.dialog.waitFor({ state: 'detached' });
     }
+    await app.tapButton('Add note');
+    await app.tapButton('Waiting for part');
+    await app.page.keyboard.press('Escape');
+    await onScene('discard note');
+    await app.closeDialog('Discard');
     await app.historyEntries.last().scrollIntoViewIfNeeded();
     await onScene('history');
     await app.tapButton('2 earlier jobs');

@@ -10,14 +10,13 @@ export function fileOf(content: string | Uint8Array | object): ChosenFile {
 
 export class FakeFiles implements FileExchange {
   shared: { name: string; text: string }[] = [];
-  nextChoice: ChosenFile | null = null;
 
   async shareJson(name: string, text: string) {
     this.shared.push({ name, text });
   }
 
   async choose() {
-    return this.nextChoice;
+    return null;
   }
 
   async clearCopies() {

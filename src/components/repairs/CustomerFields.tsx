@@ -1,39 +1,13 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { FormText } from '@/components/fields/FormText';
-import { preloadCustomerIndex, suggestCustomers, type Customer } from '@/domain/counter/customers';
+import { preloadCustomerIndex, type Customer } from '@/domain/counter/customers';
 import { dialCodeText, phoneText } from '@/domain/phone';
-import { counted } from '@/domain/text';
-import { useAppState, useConventions } from '@/hooks/useApp';
+import { useConventions } from '@/hooks/useApp';
 import { useIndexPreload } from '@/hooks/useIndexPreload';
 
+import { CustomerSuggestions, type CustomerField } from './CustomerSuggestions';
 import { fillIn, type RepairForm } from './repairForm';
-import { Suggestion } from './Suggestion';
-
-type CustomerField = 'customerName' | 'customerPhone';
-
-interface SuggestionsProps {
-  form: RepairForm;
-  field: CustomerField;
-  onChoose: (customer: Customer) => void;
-}
-
-function ReturningCustomers({ form, field, onChoose }: SuggestionsProps): ReactNode {
-  const { country } = useConventions();
-  const repairs = useAppState((state) => state.repairs);
-  const typed = useWatch({ control: form.control, name: field });
-  const customers = useMemo(() => suggestCustomers(repairs, typed), [repairs, typed]);
-  return customers.map((customer, index) => (
-    <Suggestion
-      key={index}
-      icon="person-outline"
-      title={customer.name}
-      detail={`${phoneText(customer.phone, country)} · ${counted(customer.jobCount, 'job')}`}
-      onPress={() => onChoose(customer)}
-    />
-  ));
-}
 
 export function CustomerFields({
   form,
@@ -46,14 +20,19 @@ export function CustomerFields({
   const [lastTyped, setLastTyped] = useState<CustomerField | null>(null);
   useIndexPreload(preloadCustomerIndex);
 
-  const choose = ({ name, phone }: Customer): void => {
-    fillIn(form, 'customerName', name);
-    fillIn(form, 'customerPhone', phoneText(phone, country));
-    setLastTyped(null);
-    form.setFocus(form.getValues('itemDescription') === '' ? 'itemDescription' : 'fault');
-  };
-  const suggestionsUnder = (field: CustomerField): ReactNode =>
-    field === lastTyped && <ReturningCustomers form={form} field={field} onChoose={choose} />;
+  const selectCustomer = useCallback(
+    ({ name, phone }: Customer): void => {
+      fillIn(form, 'customerName', name);
+      fillIn(form, 'customerPhone', phoneText(phone, country));
+      setLastTyped(null);
+      form.setFocus(form.getValues('itemDescription') === '' ? 'itemDescription' : 'fault');
+    },
+    [form, country],
+  );
+  const renderSuggestions = (field: CustomerField): ReactNode =>
+    field === lastTyped && (
+      <CustomerSuggestions form={form} field={field} onSelect={selectCustomer} />
+    );
 
   return (
     <>
@@ -67,7 +46,7 @@ export function CustomerFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {suggestionsUnder('customerName')}
+      {renderSuggestions('customerName')}
       <FormText
         form={form}
         name="customerPhone"
@@ -77,7 +56,7 @@ export function CustomerFields({
         suffix={dialCodeText(country)}
         inputMode="tel"
       />
-      {suggestionsUnder('customerPhone')}
+      {renderSuggestions('customerPhone')}
     </>
   );
 }
