@@ -4,10 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { suggestCustomers, type Customer } from '@/domain/counter/customers';
 import { phoneText } from '@/domain/phone';
 import { counted } from '@/domain/text';
-import { useAppState, useConventions } from '@/hooks/useApp';
+import { useConventions } from '@/hooks/useApp';
 
 import type { RepairForm } from './repairForm';
 import { Suggestion } from './Suggestion';
+import { useRepairsSnapshot } from './useRepairsSnapshot';
 
 export type CustomerField = 'customerName' | 'customerPhone';
 
@@ -21,7 +22,7 @@ const SuggestionList = memo(function SuggestionList({
   onSelect,
 }: SuggestionListProps): ReactNode {
   const { country } = useConventions();
-  const repairs = useAppState((state) => state.repairs);
+  const repairs = useRepairsSnapshot();
   return suggestCustomers(repairs, query).map((customer, index) => (
     <Suggestion
       key={index}

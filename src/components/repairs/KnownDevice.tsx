@@ -14,12 +14,13 @@ import { useAppNavigation } from '@/navigation/routes';
 
 import { fillIn, type RepairForm } from './repairForm';
 import { Suggestion } from './Suggestion';
+import { useRepairsSnapshot } from './useRepairsSnapshot';
 
 /** Shows the warranty and the earlier job that have the serial or IMEI in the form. */
 export function KnownDevice({ form, edited }: { form: RepairForm; edited?: Repair }): ReactNode {
   const navigation = useAppNavigation();
   const warranties = useAppState((state) => state.warranties);
-  const repairs = useAppState((state) => state.repairs);
+  const repairs = useRepairsSnapshot();
   const today = useAppState((state) => state.today);
   const [typed, linkedId, chosenDate] = useWatch({
     control: form.control,
