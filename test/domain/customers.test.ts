@@ -43,7 +43,7 @@ test('prefix matches rank above substring matches', () => {
   ]);
 });
 
-test.each(['', 'd', '41', '--'])('query %j is too short for suggestions', (query) => {
+test.each(['', 'd', '41', '--', ',,', '"?'])('query %j is too short for suggestions', (query) => {
   expect(suggestCustomers(indexById(repairs), query)).toEqual([]);
 });
 

@@ -52,8 +52,10 @@ export function suggestCustomers(repairs: ById<Repair>, typed: string): Customer
   const bare = foldIdentifier(typed);
   if (bare.length < (/^\d+$/.test(bare) ? FEWEST_DIGITS : FEWEST_LETTERS)) return [];
 
-  const index = getCustomerIndex(repairs);
   const terms = termsOf(typed);
+  if (terms.length === 0) return [];
+
+  const index = getCustomerIndex(repairs);
   const wordStarts = terms.map((term) => ({ ...term, words: ` ${term.words}` }));
   const best = matching(index, wordStarts).slice(0, MOST_SUGGESTIONS);
   if (best.length === MOST_SUGGESTIONS) return best;
