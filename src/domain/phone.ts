@@ -35,7 +35,7 @@ const SHORT_PREFIX_LENGTH = 6;
 /** For numbers that match no format, and for Argentina, which inserts 15 after the area code. */
 const LONG_PREFIX_LENGTH = 10;
 
-/** Maps a masked number such as `+6141xxxxxxx` to the national form of its prefix, `041`. */
+/** Maps a masked number such as `+61412xxxxxx` to the national form of its prefix, `0412`. */
 const nationalPrefixCache = new Map<string, string>();
 
 function maskNumber(e164: string, prefixLength: number): string {

@@ -77,7 +77,7 @@ export function Sheet({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {isConfirmingDiscard && (
+        {isConfirmingDiscard ? (
           <View style={styles.footer}>
             <Notice kind="warning" text={`${DISCARD_TITLE} ${DISCARD_MESSAGE}`} />
             <ButtonRow>
@@ -87,8 +87,7 @@ export function Sheet({
               />
             </ButtonRow>
           </View>
-        )}
-        {!isConfirmingDiscard && (
+        ) : (
           <View style={styles.footer}>
             {footer}
             <DoubleTapGuard />

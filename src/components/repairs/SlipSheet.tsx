@@ -32,7 +32,7 @@ interface SlipSheetProps {
 export function SlipSheet({ repair, onClosed }: SlipSheetProps): ReactNode {
   const { printer } = useServices();
   const settings = useAppState((state) => state.settings);
-  const html = slipHtml(repair, settings, useConventions());
+  const conventions = useConventions();
   const sheet = useSheet(onClosed);
   const runExclusively = useAlone();
   const [pendingAction, setPendingAction] = useState<SlipAction | null>(null);
@@ -43,6 +43,7 @@ export function SlipSheet({ repair, onClosed }: SlipSheetProps): ReactNode {
     setPendingAction(action);
     setFailedAction(null);
     try {
+      const html = slipHtml(repair, settings, conventions);
       if (action === 'share') {
         await printer.sharePdf(`${repair.ticketNo}.pdf`, html);
       } else {
