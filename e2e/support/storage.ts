@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { ROOT_KEY } from '@/storage/format';
+
 // Where the dev entry's storage stand-in keeps the sample data set.
 const SAMPLE_STORE = { databaseName: 'covermend-sample', storeName: 'values' };
-const ROOT_KEY = 'covermend';
 // Without an icon link, Chromium requests /favicon.ico and logs the 404.
 const BLANK_HTML = '<link rel="icon" href="/favicon.png">';
 

@@ -1,3 +1,5 @@
+import { ROOT_KEY } from '@/storage/format';
+
 import { generateRecords } from '../../dev/records/generate';
 import { FakeScheduler } from '../fakes/scheduler';
 import { FakeStorage } from '../fakes/storage';
@@ -17,7 +19,6 @@ import {
 
 type FaultCase = [description: string, injectFault: (storage: FakeStorage) => void];
 
-const ROOT_KEY = 'covermend';
 const records = generateRecords(450, 4, NOW);
 
 function getSecondPageKey(storage: FakeStorage) {

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { backupOf, type Backup } from '@/domain/backup/backup';
 import type { OnConflict } from '@/domain/backup/merge';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { isPageKey } from '@/storage/format';
 import { createAppStore } from '@/store/appStore';
 
 import { storeRecords } from '../../dev/records/store';
@@ -27,7 +28,7 @@ export async function createStorage(records: Partial<Backup>, platform: Phone = 
 }
 
 export function listPageKeys(storage: FakeStorage) {
-  return [...storage.values.keys()].filter((key) => key.includes(':page:'));
+  return [...storage.values.keys()].filter(isPageKey);
 }
 
 /** Opens the app store on fake services. Returns its actions, the fakes and test shortcuts. */
